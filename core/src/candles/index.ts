@@ -1,0 +1,3 @@
+export * from './columns.ts';
+export * from './fold.ts';
+export * from './periods.ts';

@@ -1,0 +1,38 @@
+import type { Bar, Interval } from '../contract/index.ts';
+
+export const DAY_MS = 86_400_000;
+
+/** The `t` of the candle that holds this moment: its UTC date, that week's Monday or that month's first day. */
+export function periodStart(time: number, interval: Interval): number {
+  const day = Math.floor(time / DAY_MS) * DAY_MS;
+  if (interval === '1D') return day;
+  const date = new Date(day);
+  const daysIn = interval === '1W' ? (date.getUTCDay() + 6) % 7 : date.getUTCDate() - 1;
+  return day - daysIn * DAY_MS;
+}
+
+/** The `t` of the candle after the one that holds this moment. */
+export function nextPeriodStart(time: number, interval: Interval): number {
+  const longestPeriod = { '1D': 1, '1W': 7, '1M': 31 }[interval];
+  return periodStart(periodStart(time, interval) + longestPeriod * DAY_MS, interval);
+}
+
+/** Builds weekly or monthly candles from daily ones, oldest first. */
+export function aggregateBars(daily: readonly Bar[], interval: Interval): Bar[] {
+  const bars: Bar[] = [];
+  let periodEnd = -Infinity;
+  for (const day of daily) {
+    if (day.t >= periodEnd) {
+      bars.push({ ...day, t: periodStart(day.t, interval) });
+      periodEnd = nextPeriodStart(day.t, interval);
+      continue;
+    }
+    const bar = bars[bars.length - 1];
+    bar.h = Math.max(bar.h, day.h);
+    bar.l = Math.min(bar.l, day.l);
+    bar.c = day.c;
+    bar.v += day.v;
+    if (day.forming) bar.forming = true;
+  }
+  return bars;
+}

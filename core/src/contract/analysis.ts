@@ -1,0 +1,97 @@
+import { z } from 'zod';
+import { readingSchema } from './reading.ts';
+import { snapshotSchema } from './snapshot.ts';
+import { MAX_PROMPT_LENGTH, templateKindSchema } from './template.ts';
+
+export const MAX_REQUEST_BYTES = 8 * 1024 * 1024;
+export const MAX_MESSAGES = 2000;
+export const MAX_QUESTION_LENGTH = 4000;
+export const HOURLY_REQUESTS_PER_INSTALL = 30;
+export const INSTALL_ID_HEADER = 'x-install-id';
+
+export const installIdSchema = z.string('is required').regex(/^[\w-]{1,128}$/, 'must be letters, digits and dashes');
+
+export const roleSchema = z.enum(['user', 'assistant', 'system']);
+
+const wireMessageSchema = z
+  .object({ role: roleSchema, content: z.string(), createdAt: z.iso.datetime({ offset: true }).optional() })
+  .refine(({ role, content }) => role !== 'user' || content.length <= MAX_QUESTION_LENGTH, {
+    path: ['content'],
+    error: `a question holds at most ${MAX_QUESTION_LENGTH} characters`,
+  });
+
+export const analysisRequestSchema = z.object({
+  kind: templateKindSchema,
+  prompt: z
+    .string()
+    .trim()
+    .min(1, 'is empty')
+    .max(MAX_PROMPT_LENGTH, `holds more than ${MAX_PROMPT_LENGTH} characters`),
+  snapshot: snapshotSchema,
+  /** As first received, so that a later release cannot contradict it. */
+  reading: readingSchema.optional(),
+  /**
+   * Empty at first; later the first analysis, the turns since and the new question. Failed replies are left
+   * out, so the first analysis may be missing and two questions may stand in a row.
+   */
+  messages: z
+    .array(z.unknown())
+    .max(MAX_MESSAGES, `holds more than ${MAX_MESSAGES} messages`)
+    .pipe(z.array(wireMessageSchema))
+    .refine((messages) => {
+      const last = messages.at(-1);
+      return !last || (last.role === 'user' && last.content.trim() !== '');
+    }, 'must end with the new question')
+    .default([]),
+});
+
+/** What the price did after the snapshot. */
+export const sinceSchema = z.object({
+  /** Candles after the snapshot's last. */
+  candles: z.number(),
+  /** The newest close, as quoted today. Times `splitFactor` it compares with the snapshot's prices. */
+  lastClose: z.number(),
+  /** The `t` of the newest candle. */
+  lastT: z.number(),
+  /** The move from the snapshot's last close as a fraction, splits allowed for. */
+  change: z.number(),
+  /** Each the `t` of the first candle within the horizon to touch that level. */
+  targetReachedAt: z.number().nullable(),
+  invalidatedAt: z.number().nullable(),
+  /** Each the `t` of the first touch where that came only after the horizon. */
+  lateTargetAt: z.number().nullable(),
+  lateInvalidationAt: z.number().nullable(),
+  horizonPassed: z.boolean(),
+  /** Old price over new; 1 if none. */
+  splitFactor: z.number(),
+});
+
+export const analystKindSchema = z.enum(['built-in', 'server', 'local']);
+
+/** What the analyst was given. A refitted prompt sends it again, and the last one counts. */
+export const replyContextSchema = z.object({
+  analyst: z.string(),
+  analystKind: analystKindSchema,
+  candlesShown: z.number(),
+  /** Candles brought in because the question names their date; counted in `candlesShown` too. */
+  candlesRecalled: z.number(),
+  turnsOmitted: z.number(),
+  turnsRecalled: z.number(),
+  since: sinceSchema.nullable(),
+});
+
+export const analysisEventSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('reading'), reading: readingSchema }),
+  replyContextSchema.extend({ type: z.literal('context') }),
+  z.object({ type: z.literal('wait') }),
+  z.object({ type: z.literal('text'), text: z.string() }),
+  z.object({ type: z.literal('done'), cutOff: z.boolean() }),
+  z.object({ type: z.literal('error'), message: z.string(), retryable: z.boolean() }),
+]);
+
+export type WireMessage = z.infer<typeof wireMessageSchema>;
+export type AnalysisRequest = z.infer<typeof analysisRequestSchema>;
+export type Since = z.infer<typeof sinceSchema>;
+export type AnalystKind = z.infer<typeof analystKindSchema>;
+export type ReplyContext = z.infer<typeof replyContextSchema>;
+export type AnalysisEvent = z.infer<typeof analysisEventSchema>;

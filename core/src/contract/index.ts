@@ -1,0 +1,7 @@
+export * from './analysis.ts';
+export * from './indicator-config.ts';
+export * from './market.ts';
+export * from './reading.ts';
+export * from './snapshot.ts';
+export * from './status.ts';
+export * from './template.ts';
