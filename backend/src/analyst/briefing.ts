@@ -1,0 +1,13 @@
+import type { Reading, Since, Snapshot, TemplateKind, WireMessage } from '@chart-analyzer/core/contract';
+
+/** Everything that an analyst may draw on for one reply. */
+export interface Briefing {
+  kind: TemplateKind;
+  prompt: string;
+  snapshot: Snapshot;
+  reading: Reading;
+  /** Empty for the first analysis; otherwise ends with the new question. */
+  messages: WireMessage[];
+  since: Since | null;
+  today: Date;
+}
