@@ -1,0 +1,26 @@
+import type { Level } from '../contract/index.ts';
+import { roundPrice } from '../format/index.ts';
+import { candlesAbove, type Chart } from './chart.ts';
+import type { Swing } from './swings.ts';
+
+/** Turns this many average candles apart, or less, are one level. */
+const LEVEL_WIDTH = 0.7;
+const LEVELS_PER_SIDE = 3;
+
+/** Prices where the chart turned: support below the close and resistance above, each nearest first. */
+export function findLevels(chart: Chart): Level[] {
+  const clusters: Swing[][] = [];
+  for (const swing of [...chart.swings].sort((a, b) => a.price - b.price)) {
+    const cluster = clusters.at(-1);
+    if (cluster && candlesAbove(chart, swing.price, cluster[0].price) <= LEVEL_WIDTH) cluster.push(swing);
+    else clusters.push([swing]);
+  }
+  const levels = clusters.map((swings): Level => {
+    const price = roundPrice(swings.reduce((sum, swing) => sum + swing.price, 0) / swings.length);
+    const dates = swings.map(({ index }) => chart.t[index]).sort((a, b) => a - b);
+    return { kind: price > chart.close ? 'resistance' : 'support', price, touches: dates.length, dates };
+  });
+  const supports = levels.filter(({ kind }) => kind === 'support').reverse();
+  const resistances = levels.filter(({ kind }) => kind === 'resistance');
+  return [...supports.slice(0, LEVELS_PER_SIDE), ...resistances.slice(0, LEVELS_PER_SIDE)];
+}

@@ -1,0 +1,64 @@
+import { DAY_MS, nextPeriodStart, toBars } from '../candles/index.ts';
+import type { Bar, Interval, Reading, Since, Snapshot } from '../contract/index.ts';
+import { priceDecimals } from '../format/index.ts';
+import { findPriceBasis } from './price-basis.ts';
+
+/** Longer than the market has closed for: a touch could hide in such a hole. */
+const LONGEST_CLOSURE_MS = 21 * DAY_MS;
+const FLOAT_ERROR = 1e-9;
+
+type Span = Pick<Bar, 't' | 'h' | 'l'>;
+
+function hasHole(times: number[], interval: Interval): boolean {
+  return times.some((t, i) => i > 0 && t - nextPeriodStart(times[i - 1], interval) > LONGEST_CLOSURE_MS);
+}
+
+/** What is known to have traded in an unfinished candle after the snapshot: its close, and any new extreme. */
+function restOf(then: Bar, now: Bar, scale: number): Span {
+  // Each side may have been rounded by up to half a step.
+  const rounding = 0.49 * 10 ** -priceDecimals(then.c) * (1 + scale);
+  return {
+    t: now.t,
+    h: now.h * scale > then.h + rounding ? now.h : now.c,
+    l: now.l * scale < then.l - rounding ? now.l : now.c,
+  };
+}
+
+/**
+ * What the price did after the snapshot, from candles of the same interval, oldest first. Null where that cannot be
+ * told: they end before the snapshot, have a hole after it, or share no candles with it to verify their prices by.
+ */
+export function computeSince(snapshot: Snapshot, reading: Reading, currentBars: readonly Bar[]): Since | null {
+  const then = toBars(snapshot.candles)[snapshot.candles.t.length - 1];
+  const newest = currentBars.at(-1);
+  const basis = findPriceBasis(snapshot, currentBars);
+  if (!newest || newest.t < then.t || !basis) return null;
+  const { scale, splitFactor } = basis;
+  const isEarlierCopy = newest.t === then.t && newest.forming && scale === 1 && Math.round(newest.v) < then.v;
+  const later = currentBars.filter((bar) => bar.t > then.t);
+  if (isEarlierCopy || hasHole([then.t, ...later.map((bar) => bar.t)], snapshot.interval)) return null;
+
+  const unfinished = snapshot.forming && currentBars.find((bar) => bar.t === then.t);
+  const spans = unfinished ? [restOf(then, unfinished, scale), ...later] : later;
+  const lastOfHorizon: Bar | undefined = later[reading.horizon - 1];
+  const firstTouch = (level: number, above: boolean) => {
+    const t = spans.find(({ h, l }) => (above ? h * scale - level : level - l * scale) >= -FLOAT_ERROR)?.t ?? null;
+    return t !== null && lastOfHorizon && t > lastOfHorizon.t ? [null, t] : [t, null];
+  };
+  const [targetReachedAt, lateTargetAt] = firstTouch(reading.target, reading.direction === 'up');
+  const [invalidatedAt, lateInvalidationAt] = firstTouch(reading.invalidation, reading.direction === 'down');
+  const unmoved = Math.abs(newest.c * scale - then.c) < 0.51 * 10 ** -priceDecimals(then.c);
+
+  return {
+    candles: later.length,
+    lastClose: newest.c,
+    lastT: newest.t,
+    change: unmoved ? 0 : (newest.c * scale) / then.c - 1,
+    targetReachedAt,
+    invalidatedAt,
+    lateTargetAt,
+    lateInvalidationAt,
+    horizonPassed: later.length > reading.horizon || (later.length === reading.horizon && !newest.forming),
+    splitFactor,
+  };
+}

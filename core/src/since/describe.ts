@@ -1,0 +1,62 @@
+import type { Reading, Since, Snapshot } from '../contract/index.ts';
+import { formatDollars, formatMove, formatSpan, formatWhen, PERIOD_NOUN } from '../format/index.ts';
+import { splitTerms } from './price-basis.ts';
+
+/** More than rounding can explain, even on a price of $1. */
+const VISIBLE_ADJUSTMENT = 0.006;
+
+function describeMove({ candles, lastClose, lastT, change, splitFactor }: Since, close: number, snapshot: Snapshot) {
+  const { interval } = snapshot;
+  const now = `${formatDollars(lastClose)} ${formatWhen(lastT, interval)}`;
+  if (candles === 0 && change === 0) return `There is no new candle since the analysis: the last price is ${now}.`;
+  const elapsed =
+    candles === 0
+      ? `Later in the same ${PERIOD_NOUN[interval]} as the analysis`
+      : `In the ${formatSpan(candles, interval)} since the analysis`;
+  const from = `${formatDollars(close)}${splitFactor === 1 ? '' : ` (${formatDollars(close / splitFactor)} after the split)`}`;
+  return `${elapsed}, ${snapshot.ticker} moved ${formatMove(change)}, from ${from} to ${now}.`;
+}
+
+function describeOrder({ targetReachedAt, invalidatedAt }: Since): string[] {
+  if (targetReachedAt === null || invalidatedAt === null) return [];
+  if (targetReachedAt === invalidatedAt) return ['One candle touched both, so which came first cannot be told.'];
+  return targetReachedAt < invalidatedAt
+    ? ['The target came first.']
+    : ['The invalidation came first, so the call had already failed when the target was reached.'];
+}
+
+function describeAdjustment({ splitFactor, change, lastClose }: Since, close: number): string[] {
+  if (splitFactor === 1) {
+    const adjusted = Math.abs((close * (1 + change)) / lastClose - 1) > VISIBLE_ADJUSTMENT;
+    return adjusted ? ['Past prices have been adjusted a little since, as for a dividend. This is allowed for.'] : [];
+  }
+  const terms = splitTerms(splitFactor);
+  const event = terms
+    ? `There has been a ${terms.join('-for-')} ${splitFactor < 1 ? 'reverse ' : ''}split`
+    : `Past prices have been divided by ${splitFactor}, as for a split or spin-off,`;
+  return [`${event} since the analysis. This is allowed for.`];
+}
+
+/** In order: the move, the target, the invalidation, which came first if both did, the horizon, and any split. */
+export function describeSince(since: Since, snapshot: Snapshot, reading: Reading): string[] {
+  const { interval, candles } = snapshot;
+  const close = candles.c[candles.c.length - 1];
+  const outcome = (name: string, price: number, verb: string, inTime: number | null, late: number | null) => {
+    const today = since.splitFactor === 1 ? '' : ` (${formatDollars(price / since.splitFactor)} after the split)`;
+    const level = `The ${name} of ${formatDollars(price)}${today}`;
+    if (inTime !== null) return `${level} was ${verb} ${formatWhen(inTime, interval)}.`;
+    if (late !== null) return `${level} was not ${verb} within the horizon, only later, ${formatWhen(late, interval)}.`;
+    return since.horizonPassed ? `${level} was not ${verb}.` : `${level} has not been ${verb} so far.`;
+  };
+  const left = reading.horizon - since.candles;
+  const remaining = left > 0 ? `has ${left} to go` : 'ends with the current candle';
+
+  return [
+    describeMove(since, close, snapshot),
+    outcome('target', reading.target, 'reached', since.targetReachedAt, since.lateTargetAt),
+    outcome('invalidation level', reading.invalidation, 'touched', since.invalidatedAt, since.lateInvalidationAt),
+    ...describeOrder(since),
+    `The horizon of ${formatSpan(reading.horizon, interval)} ${since.horizonPassed ? 'has passed' : remaining}.`,
+    ...describeAdjustment(since, close),
+  ];
+}

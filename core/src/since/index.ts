@@ -1,0 +1,2 @@
+export { computeSince } from './compute.ts';
+export { describeSince } from './describe.ts';
