@@ -1,0 +1,59 @@
+import { once } from 'node:events';
+import {
+  analysisRequestSchema,
+  INSTALL_ID_HEADER,
+  installIdSchema,
+  type AnalysisEvent,
+  type AnalysisRequest,
+} from '@chart-analyzer/core/contract';
+import { readChart } from '@chart-analyzer/core/reading';
+import { computeSince } from '@chart-analyzer/core/since';
+import type { FastifyInstance } from 'fastify';
+import { ReplyFailure } from '../analyst/analyst.ts';
+import { checked } from '../refusal.ts';
+import { admitRequest } from './hourly-limit.ts';
+import { openLimitStore } from './limit-store.ts';
+import { ReplyStream } from './reply-stream.ts';
+import type { Services } from './server.ts';
+
+async function* analyse(
+  request: AnalysisRequest,
+  { market, analysts }: Services,
+  signal: AbortSignal,
+): AsyncGenerator<AnalysisEvent> {
+  const { snapshot, messages } = request;
+  const reading = request.reading ?? readChart(snapshot);
+  if (messages.length === 0) yield { type: 'reading', reading };
+  // A conversation stands alone: it goes on when the ticker is delisted or the price source is down.
+  const current = await market.barsFrom(snapshot.ticker, snapshot.interval, snapshot.candles.t[0]).catch(() => []);
+  const since = computeSince(snapshot, reading, current);
+  yield* analysts.current().reply({ ...request, reading, since, today: new Date() }, signal);
+}
+
+export async function addAnalysisRoute(app: FastifyInstance, services: Services): Promise<void> {
+  const limits = await openLimitStore(services.settings);
+  /** Each open reply, with a promise of its last byte being sent. */
+  const open = new Map<ReplyStream, Promise<unknown>>();
+
+  app.addHook('preClose', async () => {
+    const stopping = new ReplyFailure('The backend is shutting down');
+    await Promise.all([...open].flatMap(([stream, sent]) => [stream.fail(stopping), sent]));
+  });
+  app.addHook('onClose', async () => limits.close());
+
+  app.post<{ Querystring: { installId?: string } }>('/analysis', async ({ headers, query, body }, reply) => {
+    const installId = checked(installIdSchema, headers[INSTALL_ID_HEADER] ?? query.installId, 'install ID');
+    const request = checked(analysisRequestSchema, body, 'body');
+    const sent = once(reply.raw, 'close').catch(() => {});
+    const stream = new ReplyStream(await admitRequest(limits, installId, services.settings.AI_HOURLY_TOTAL));
+    open.set(stream, sent);
+    void sent.then(() => {
+      stream.stop();
+      open.delete(stream);
+    });
+    void stream.relay((signal) => analyse(request, services, signal));
+    return reply
+      .headers({ 'content-type': 'application/x-ndjson', 'cache-control': 'no-store', 'x-accel-buffering': 'no' })
+      .send(stream.body);
+  });
+}
