@@ -1,0 +1,47 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import Database from 'better-sqlite3';
+import { Refusal } from '../../refusal.ts';
+
+/** Step n takes the format from version n to n + 1. Released steps never change; a new format is a new step. */
+const MIGRATIONS = [
+  `CREATE TABLE listings (
+     ticker TEXT PRIMARY KEY, name TEXT NOT NULL, exchange TEXT NOT NULL, updated_at TEXT NOT NULL
+   ) WITHOUT ROWID;
+   CREATE TABLE histories (
+     ticker TEXT PRIMARY KEY, source TEXT NOT NULL, written_at INTEGER NOT NULL,
+     last_t INTEGER NOT NULL, last_close REAL NOT NULL, bars BLOB NOT NULL
+   );`,
+];
+
+/** Opens the database at the current format. `fill` runs once, in the transaction that creates it. */
+export function openDatabase(folder: string, fill: (database: Database.Database) => void): Database.Database {
+  const path = join(folder, 'market.sqlite');
+  let database: Database.Database | undefined;
+  try {
+    mkdirSync(folder, { recursive: true });
+    database = new Database(path);
+    migrate(database, fill);
+    return database;
+  } catch (error) {
+    database?.close();
+    throw new Refusal(`Cannot open ${path}: ${(error as Error).message}`);
+  }
+}
+
+function migrate(database: Database.Database, fill: (database: Database.Database) => void): void {
+  const storedVersion = () => database.pragma('user_version', { simple: true }) as number;
+  if (storedVersion() > MIGRATIONS.length) throw new Error('it was written by a newer release');
+  // With a write-ahead log the backend keeps reading while an import writes.
+  database.pragma('journal_mode = WAL');
+  if (storedVersion() === MIGRATIONS.length) return;
+  database
+    .transaction(() => {
+      // Read again under the lock, since another process may have got there first.
+      const version = storedVersion();
+      for (const step of MIGRATIONS.slice(version)) database.exec(step);
+      if (version === 0) fill(database);
+      database.pragma(`user_version = ${MIGRATIONS.length}`);
+    })
+    .immediate();
+}
