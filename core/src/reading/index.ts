@@ -1,3 +1,7 @@
-export * from './chart.ts';
-export * from './odds.ts';
-export * from './read-chart.ts';
+export { reasonToHold, rewardToRisk } from './call.ts';
+export { joinWords, openChart, type Chart } from './chart.ts';
+export { describeDivergence } from './divergences.ts';
+export { INDICATOR_NOTES } from './notes/index.ts';
+export { touchChance } from './odds.ts';
+export { readChart } from './read-chart.ts';
+export { trendNote } from './trend.ts';

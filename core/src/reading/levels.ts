@@ -1,18 +1,18 @@
 import type { Level } from '../contract/index.ts';
-import { roundPrice } from '../format/index.ts';
-import { candlesAbove, type Chart } from './chart.ts';
+import { formatDollars, roundPrice } from '../format/index.ts';
+import { bySide, unitsAbove, type Chart, type Note } from './chart.ts';
 import type { Swing } from './swings.ts';
 
 /** Turns this many average candles apart, or less, are one level. */
 const LEVEL_WIDTH = 0.7;
 const LEVELS_PER_SIDE = 3;
 
-/** Prices where the chart turned: support below the close and resistance above, each nearest first. */
+/** Prices where the chart turned: support below the close, then resistance above it, each nearest first. */
 export function findLevels(chart: Chart): Level[] {
   const clusters: Swing[][] = [];
   for (const swing of [...chart.swings].sort((a, b) => a.price - b.price)) {
     const cluster = clusters.at(-1);
-    if (cluster && candlesAbove(chart, swing.price, cluster[0].price) <= LEVEL_WIDTH) cluster.push(swing);
+    if (cluster && unitsAbove(chart, swing.price, cluster[0].price) <= LEVEL_WIDTH) cluster.push(swing);
     else clusters.push([swing]);
   }
   const levels = clusters.map((swings): Level => {
@@ -23,4 +23,18 @@ export function findLevels(chart: Chart): Level[] {
   const supports = levels.filter(({ kind }) => kind === 'support').reverse();
   const resistances = levels.filter(({ kind }) => kind === 'resistance');
   return [...supports.slice(0, LEVELS_PER_SIDE), ...resistances.slice(0, LEVELS_PER_SIDE)];
+}
+
+/** A tested level within one candle of the close stands in the way of a move towards it. */
+export function levelNotes(chart: Chart, levels: Level[]): Note[] {
+  return levels
+    .filter(({ price, touches }) => touches > 1 && Math.abs(unitsAbove(chart, price, chart.close)) <= 1)
+    .map(({ kind, price, touches }) => {
+      const side = kind === 'support' ? 1 : -1;
+      const place = bySide(side, 'sitting on support', 'just under resistance');
+      return {
+        weight: 0.4 * side,
+        text: `Price is ${place} at ${formatDollars(price)}, where it has turned ${touches} times.`,
+      };
+    });
 }

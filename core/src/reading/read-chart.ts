@@ -1,33 +1,88 @@
-import type { Reading, Snapshot } from '../contract/index.ts';
-import { formatDollars, roundPrice, roundTo } from '../format/index.ts';
-import { openChart } from './chart.ts';
-import { findLevels } from './levels.ts';
-import { HORIZON, touchChance, typicalMove } from './odds.ts';
+import type { ChartPattern, Divergence, Reading, Snapshot } from '../contract/index.ts';
+import { countOf, PERIOD_NOUN, roundTo } from '../format/index.ts';
+import { FEWEST_CANDLES_TO_ACT, markerOn, reasonToHold } from './call.ts';
+import { bySide, openChart, type Chart, type Note } from './chart.ts';
+import { describeDivergence, findDivergences } from './divergences.ts';
+import { findLevels, levelNotes } from './levels.ts';
+import { INDICATOR_NOTES } from './notes/index.ts';
+import { HORIZON, likelyRange, touchChance } from './odds.ts';
+import { findCandlesticks } from './patterns/candlesticks.ts';
+import { findShapes } from './patterns/shapes.ts';
+import { trendNote } from './trend.ts';
 
+const SIGN = { bullish: 1, bearish: -1, neutral: 0 };
+/** A buy or sell needs the evidence for the call to outweigh the rest this many times. */
+const DECISIVE = 3;
+const NO_EVIDENCE =
+  'Nothing here points either way, so the call is up only because stocks rise a little more often than they fall.';
+
+function patternNote({ name, bias, confirmed, detail }: ChartPattern, weight: number): Note {
+  return { weight: SIGN[bias] * weight * (confirmed ? 1 : 0.5), text: `${name}: ${detail}` };
+}
+
+function divergenceNote(divergence: Divergence, { interval }: Chart): Note {
+  return { weight: 0.6 * SIGN[divergence.bias], text: describeDivergence(divergence, interval) };
+}
+
+function caveatsOf({ t, h, l, forming, interval }: Chart): string[] {
+  return [
+    t.length < FEWEST_CANDLES_TO_ACT &&
+      `With only ${countOf(t.length, 'candle')}, the levels and odds are rough guesses.`,
+    t.length > 1 &&
+      Math.max(...h) === Math.min(...l) &&
+      'Price has not moved at all in this period, so there is little to read.',
+    forming && `The last ${PERIOD_NOUN[interval]} was still trading, so its signals are provisional.`,
+  ].filter((caveat) => caveat !== false);
+}
+
+/** Everything that the app says about a chart, from the snapshot alone. */
 export function readChart(snapshot: Snapshot): Reading {
   const chart = openChart(snapshot);
-  const recent = chart.c.slice(-50);
-  const mean = recent.reduce((sum, close) => sum + close) / recent.length;
-  const side = chart.close >= mean ? 1 : -1;
-  const at = (moves: number) => roundPrice(chart.close * Math.exp(moves * typicalMove(snapshot)));
-  const target = at(0.7 * side);
+  const trend = trendNote(chart);
+  const levels = findLevels(chart);
+  const divergences = findDivergences(chart);
+  const shapes = findShapes(chart);
+  const candlesticks = findCandlesticks(chart);
+  const notes = [
+    trend,
+    ...Object.values(INDICATOR_NOTES).flatMap((notesOn) => notesOn(chart)),
+    ...shapes.map((pattern) => patternNote(pattern, 1)),
+    ...divergences.map((divergence) => divergenceNote(divergence, chart)),
+    ...levelNotes(chart, levels),
+    ...candlesticks.map((pattern) => patternNote(pattern, 0.4)),
+  ].sort((a, b) => Math.abs(b.weight) - Math.abs(a.weight));
+
+  const total = (some: Note[]) =>
+    roundTo(
+      some.reduce((sum, { weight }) => sum + weight, 0),
+      6,
+    );
+  const side = total(notes) >= 0 ? 1 : -1;
+  const backing = notes.filter(({ weight }) => side * weight > 0);
+  const opposing = notes.filter(({ weight }) => side * weight < 0);
+  const target = markerOn(side, chart, levels);
+  const invalidation = markerOn(-side, chart, levels);
+  const call = {
+    direction: bySide(side, 'up' as const, 'down' as const),
+    trend: trend.trend,
+    target: target.price,
+    invalidation: invalidation.price,
+  };
+  const decisive = Math.abs(total(backing)) >= DECISIVE * Math.abs(total(opposing));
+
   return {
-    direction: side > 0 ? 'up' : 'down',
-    signal: 'hold',
-    target,
-    targetBasis: 'volatility',
-    invalidation: at(-0.7 * side),
-    invalidationBasis: 'volatility',
+    ...call,
+    signal: decisive && !reasonToHold(chart, call) ? bySide(side, 'buy', 'sell') : 'hold',
+    targetBasis: target.basis,
+    invalidationBasis: invalidation.basis,
     horizon: HORIZON,
-    confidence: roundTo(touchChance(snapshot, target), 2),
-    rangeLow: at(-1.25),
-    rangeHigh: at(1.25),
-    trend: side > 0 ? 'up' : 'down',
-    levels: findLevels(chart),
-    divergences: [],
-    patterns: [],
-    evidenceFor: [`Price is ${side > 0 ? 'above' : 'below'} its recent mean of ${formatDollars(mean)}.`],
-    evidenceAgainst: [],
-    caveats: [],
+    confidence: roundTo(touchChance(chart, target.price), 2),
+    ...likelyRange(chart),
+    levels,
+    divergences,
+    patterns: [...shapes, ...candlesticks],
+    evidenceFor: backing.length > 0 ? backing.map(({ text }) => text) : [NO_EVIDENCE],
+    evidenceAgainst: opposing.map(({ text }) => text),
+    caveats: caveatsOf(chart),
   };
 }

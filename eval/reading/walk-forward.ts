@@ -1,0 +1,55 @@
+import { aggregateBars } from '@chart-analyzer/core/candles';
+import {
+  BUILT_IN_TEMPLATES,
+  DEFAULT_INDICATOR_CONFIG,
+  type Interval,
+  type Reading,
+} from '@chart-analyzer/core/contract';
+import { takeSnapshot, WARM_UP_CANDLES } from '@chart-analyzer/core/indicators';
+import { openChart, readChart } from '@chart-analyzer/core/reading';
+import { HORIZON } from '../../core/src/reading/odds.ts';
+import { readStocks } from './stocks.ts';
+
+export interface Trial {
+  year: number;
+  reading: Reading;
+  close: number;
+  move: number;
+  /** What then happened within the horizon. */
+  touched: boolean;
+  finalClose: number;
+}
+
+const STEP: Record<Interval, number> = { '1D': 7, '1W': 2, '1M': 1 };
+const FIRST_CANDLES = 30;
+const stocks = readStocks('daily');
+
+/** Every other ticker is fitted to; the rest are kept for testing. Each reading sees only the candles up to its date. */
+export function walkForward(
+  half: 'fitted' | 'held-out',
+  interval: Interval,
+  template = BUILT_IN_TEMPLATES[0],
+): Trial[] {
+  const trials: Trial[] = [];
+  for (const { ticker, bars: daily } of stocks.filter((_, i) => i % 2 === (half === 'fitted' ? 0 : 1))) {
+    const all = aggregateBars(daily, interval);
+    for (let end = FIRST_CANDLES; end + HORIZON <= all.length; end += STEP[interval]) {
+      const bars = all.slice(Math.max(0, end - template.candleCount - WARM_UP_CANDLES), end);
+      const takenAt = new Date(all[end - 1].t);
+      const source = { ticker, name: ticker, interval, bars, config: DEFAULT_INDICATOR_CONFIG, takenAt };
+      const snapshot = takeSnapshot(source, template);
+      const reading = readChart(snapshot);
+      const { close, move } = openChart(snapshot);
+      const future = all.slice(end, end + HORIZON);
+      const touched = future.some(({ h, l }) =>
+        reading.direction === 'up' ? h >= reading.target : l <= reading.target,
+      );
+      trials.push({ year: takenAt.getUTCFullYear(), reading, close, move, touched, finalClose: future[HORIZON - 1].c });
+    }
+  }
+  return trials;
+}
+
+export function mean(trials: Trial[], value: (trial: Trial) => number | boolean): number {
+  return trials.reduce((sum, trial) => sum + Number(value(trial)), 0) / trials.length;
+}
