@@ -22,10 +22,15 @@ export async function addStreamRoute(app: FastifyInstance, market: Market): Prom
     },
   });
 
+  // The plugin hangs up on a refused upgrade only if its own hook ran, which an earlier refusal prevents.
+  app.addHook('onResponse', async ({ headers, socket, ws }) => {
+    if (ws === null && headers.upgrade) socket.destroy();
+  });
+
   app.route({
     method: 'GET',
     url: '/stream',
-    preValidation: async (request) => market.requireListed(tickerOf(request)),
+    preValidation: async (request) => market.prepareStream(tickerOf(request)),
     handler() {
       throw new Refusal('/stream is a WebSocket', 426);
     },

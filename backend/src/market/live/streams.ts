@@ -1,16 +1,11 @@
 import { DEMO_TICKER, type StreamStatus, type Tick } from '@chart-analyzer/core/contract';
 import { isMarketOpen } from '../calendar.ts';
 import { demoTick } from '../demo/demo.ts';
+import type { Feed } from './feed.ts';
+import type { LiveDays } from './live-days.ts';
 
 /** Takes one event as JSON. */
-export type Watcher = (event: string) => void;
-
-/** Where the trades of real tickers come from. */
-export interface TradeSource {
-  subscribe(ticker: string, onTick: (tick: Tick) => void): void;
-  unsubscribe(ticker: string): void;
-  state(ticker: string): StreamStatus['feed'];
-}
+type Watcher = (event: string) => void;
 
 const PULSE_MS = 200;
 const LONGEST_CATCH_UP_SECONDS = 5;
@@ -23,7 +18,8 @@ export class Streams {
 
   constructor(
     private readonly now: () => number,
-    private readonly trades?: TradeSource,
+    private readonly liveDays: LiveDays,
+    private readonly feed: Feed | undefined,
   ) {}
 
   /** Sends the status at once. Returns the function that stops watching. */
@@ -34,7 +30,7 @@ export class Streams {
     return () => {
       if (!watchers.delete(watcher) || watchers.size > 0) return;
       this.channels.delete(ticker);
-      if (ticker !== DEMO_TICKER) this.trades?.unsubscribe(ticker);
+      if (ticker !== DEMO_TICKER) this.feed?.unsubscribe(ticker);
       if (this.channels.size === 0) clearInterval(this.timer);
     };
   }
@@ -42,7 +38,7 @@ export class Streams {
   private open(ticker: string) {
     if (this.channels.size === 0) this.timer = setInterval(() => this.pulse(), PULSE_MS).unref();
     if (ticker === DEMO_TICKER) this.demoSecond = Math.floor(this.now() / 1000) - 1;
-    else this.trades?.subscribe(ticker, (tick) => this.publish(tick));
+    else this.feed?.subscribe(ticker, (trade) => this.publish(this.liveDays.add(trade)));
     const channel = { watchers: new Set<Watcher>(), status: this.statusOf(ticker) };
     this.channels.set(ticker, channel);
     return channel;
@@ -51,7 +47,8 @@ export class Streams {
   private statusOf(ticker: string): string {
     const demo = ticker === DEMO_TICKER;
     const market = demo || isMarketOpen(this.now()) ? 'open' : 'closed';
-    const feed = demo ? 'live' : (this.trades?.state(ticker) ?? 'none');
+    const fed = this.feed && this.liveDays.takesTrades(ticker);
+    const feed = demo || (fed && this.feed.ready) ? 'live' : fed ? 'down' : 'none';
     return JSON.stringify({ type: 'status', market, feed } satisfies StreamStatus);
   }
 
@@ -63,7 +60,8 @@ export class Streams {
     for (const watcher of channel.watchers) watcher(status);
   }
 
-  private publish(tick: Tick): void {
+  private publish(tick: Tick | undefined): void {
+    if (!tick) return;
     this.announceStatus(tick.ticker);
     const event = JSON.stringify(tick);
     for (const watcher of this.channels.get(tick.ticker)!.watchers) watcher(event);

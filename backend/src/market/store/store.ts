@@ -1,8 +1,8 @@
-import type { Bar, Exchange, PriceSource } from '@chart-analyzer/core/contract';
+import type { Bar, Exchange, Listing, PriceSource } from '@chart-analyzer/core/contract';
 import type { Database, Statement } from 'better-sqlite3';
 import { packBars, unpackBars } from './packing.ts';
 
-export interface Company {
+interface Company {
   ticker: string;
   name: string;
   exchange: Exchange;
@@ -28,13 +28,26 @@ export class Store {
     return this.sql<Company>('SELECT ticker, name, exchange FROM listings WHERE ticker = ?').get(ticker);
   }
 
+  /** The tickers of the company that goes by this name, with or without "Inc." or "Corp.". */
+  tickersNamed(name: string): string[] {
+    return this.sql<string>(
+      `SELECT ticker FROM listings
+       WHERE name LIKE @name OR replace(name, ',', '') LIKE @name || ' Inc%' OR name LIKE @name || ' Corp%'`,
+    )
+      .pluck()
+      .all({ name });
+  }
+
   /** Those with prices first, then by ticker. */
-  listings(exchange?: Exchange): ListingRow[] {
-    return this.sql<ListingRow>(
+  listings(exchange?: Exchange): Omit<Listing, 'logoUrl'>[] {
+    const rows = this.sql<ListingRow>(
       `SELECT ticker, name, exchange, updated_at AS updatedAt, source, last_t AS t, last_close AS close
        FROM listings LEFT JOIN histories USING (ticker)
        WHERE exchange = coalesce(?, exchange) ORDER BY source IS NULL, ticker`,
     ).all(exchange ?? null);
+    return rows.map(({ ticker, name, exchange, updatedAt, source, t, close }) => {
+      return { ticker, name, exchange, updatedAt, last: source && { t, close, source } };
+    });
   }
 
   /** Returns whether anything changed. */

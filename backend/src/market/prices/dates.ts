@@ -1,0 +1,71 @@
+import { DAY_MS, periodStart } from '@chart-analyzer/core/candles';
+import { MONTH_NAMES } from '@chart-analyzer/core/format';
+import { Refusal } from '../../refusal.ts';
+
+// Date libraries need the format in advance, or guess it value by value. Here the whole column decides.
+
+const SPREADSHEET_DAY_ZERO = Date.UTC(1899, 11, 30);
+const YEAR_FIRST = /^(\d{4})[-/. ]+(\d\d?)[-/. ]+(\d\d?)(?!\d)/;
+const COMPACT = /^((?:19|20)\d\d)(\d\d)(\d\d)(?:\d{6}|\.0)?(?![\d.])/;
+const YEAR_LAST = /^(\d\d?)[-/. ]+(\d\d?)[-/. ]+(\d{4}|\d\d)(?![\d:])/;
+const MONTH_NAME = new RegExp(`(?<![a-z])(${MONTH_NAMES.join('|')})[a-z]*`, 'i');
+
+/** Seconds, milliseconds, microseconds or nanoseconds since 1970, told apart by size. */
+export function epochToMs(value: number): number {
+  const size = Math.abs(value);
+  return Math.floor(size < 1e10 ? value * 1000 : size < 1e13 ? value : size < 1e16 ? value / 1e3 : value / 1e6);
+}
+
+function calendarDay(year: string, month: string | number, day: string): number {
+  const fullYear = year.length === 4 ? +year : +year + (+year < 60 ? 2000 : 1900);
+  const time = Date.UTC(fullYear, +month - 1, +day);
+  const inMonth = +day >= 1 && (+day <= 28 || time < Date.UTC(fullYear, +month, 1));
+  const exists = fullYear >= 1900 && +month >= 1 && +month <= 12 && inMonth;
+  return exists ? time : NaN;
+}
+
+/** The day that the text names, read day-first and month-first; NaN where it names none. A time of day is ignored. */
+function readings(text: string): [number, number] {
+  const bare = text.replace(/^(["'=]+|(mon|tue|wed|thu|fri|sat|sun)[a-z]*\W+)/i, '');
+  const parts = YEAR_LAST.exec(bare);
+  if (parts) return [calendarDay(parts[3], parts[2], parts[1]), calendarDay(parts[3], parts[1], parts[2])];
+  const day = unambiguousDay(bare);
+  return [day, day];
+}
+
+function unambiguousDay(text: string): number {
+  const parts = YEAR_FIRST.exec(text) ?? COMPACT.exec(text);
+  if (parts) return calendarDay(parts[1], parts[2], parts[3]);
+  if (/^\d{5}([.,]\d+)?$/.test(text)) return SPREADSHEET_DAY_ZERO + parseInt(text) * DAY_MS;
+  if (/^-?\d{9,19}(\.\d+)?$/.test(text)) return periodStart(epochToMs(+text), '1D');
+  const name = MONTH_NAME.exec(text)?.[1].toLowerCase();
+  const [first, second] = text.replace(/\d+:[\d:.]+/, '').match(/\d+/g) ?? [];
+  if (!name || !first || !second) return NaN;
+  const month = MONTH_NAMES.findIndex((known) => known.toLowerCase() === name) + 1;
+  return first.length === 4 ? calendarDay(first, month, second) : calendarDay(second, month, first);
+}
+
+/** In a column not named as a date, a short number is a count or a price, never a spreadsheet's day number. */
+export function looksLikeDate(text: string, columnIsNamed: boolean): boolean {
+  return (columnIsNamed || !/^\d{5}([.,]|$)/.test(text)) && readings(text).some(Number.isFinite);
+}
+
+/** Reads one column of dates, learning from values such as 25/01/2024 whether the day comes first. */
+export class DateColumn {
+  private proof: { dayFirst: boolean; text: string } | undefined;
+
+  /** NaN for what is no date; undefined while it could be either of two. */
+  read(text: string): number | undefined {
+    const [asDayFirst, asMonthFirst] = readings(text);
+    if (Object.is(asDayFirst, asMonthFirst)) return asDayFirst;
+    if (Number.isNaN(asDayFirst) || Number.isNaN(asMonthFirst)) {
+      const dayFirst = Number.isNaN(asMonthFirst);
+      const date = text.match(/\d+\W+\d+\W+\d+/)![0];
+      this.proof ??= { dayFirst, text: date };
+      if (this.proof.dayFirst !== dayFirst) {
+        throw new Refusal(`mixes day-first and month-first dates (${this.proof.text} and ${date})`);
+      }
+    }
+    return this.proof && (this.proof.dayFirst ? asDayFirst : asMonthFirst);
+  }
+}

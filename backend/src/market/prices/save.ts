@@ -1,0 +1,21 @@
+import type { Bar } from '@chart-analyzer/core/contract';
+import { packBars } from '../store/packing.ts';
+import type { History, Store } from '../store/store.ts';
+import { mergeBars } from './merge.ts';
+
+/** Adds candles to a ticker's history, replacing the sample. Call it inside a transaction. */
+export function savePrices(store: Store, ticker: string, incoming: History): { changed: boolean; factor: number } {
+  const stored = store.history(ticker);
+  if (!stored || stored.source === 'sample') {
+    store.saveHistory(ticker, incoming);
+    return { changed: true, factor: 1 };
+  }
+  const { bars, factor } = mergeBars(stored.bars, incoming.bars);
+  const changed = !packBars(bars).equals(packBars(stored.bars));
+  const newest = (history: { bars: Bar[] }) => history.bars.at(-1)!.t;
+  // A fetch that changes nothing still shows that the newest candle stands; a file read twice shows nothing new.
+  if (changed || incoming.source === 'url') {
+    store.saveHistory(ticker, { ...(newest(incoming) >= newest(stored) ? incoming : stored), bars });
+  }
+  return { changed, factor };
+}

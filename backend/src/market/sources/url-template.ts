@@ -1,0 +1,36 @@
+import { DAY_MS } from '@chart-analyzer/core/candles';
+import { isoDate } from '@chart-analyzer/core/format';
+import { Refusal } from '../../refusal.ts';
+
+type Placeholders = Record<string, string | number>;
+
+export function tickerPlaceholders(ticker: string): Placeholders {
+  const dashed = ticker.replaceAll('.', '-');
+  return {
+    ticker,
+    'ticker:lower': ticker.toLowerCase(),
+    'ticker:dash': dashed,
+    'ticker:lower-dash': dashed.toLowerCase(),
+  };
+}
+
+/** Both days are included, so as a moment `to` is the end of its day. */
+export function rangePlaceholders(fromDay: number, toDay: number): Placeholders {
+  return Object.fromEntries(
+    Object.entries({ from: fromDay, to: toDay + DAY_MS - 1000 }).flatMap(([name, time]) => [
+      [name, isoDate(time)],
+      [`${name}:compact`, isoDate(time).replaceAll('-', '')],
+      [`${name}:unix`, time / 1000],
+      [`${name}:ms`, time],
+    ]),
+  );
+}
+
+/** `setting` names the template if it has a placeholder that does not exist. */
+export function fillUrl(setting: string, template: string, values: Placeholders): string {
+  return template.replace(/\{([^{}]*)\}/g, (_placeholder, name: string) => {
+    if (Object.hasOwn(values, name)) return String(values[name]);
+    const known = Object.keys(values).map((one) => `{${one}}`);
+    throw new Refusal(`${setting}: has an unknown placeholder; use ${known.join(', ')}`);
+  });
+}

@@ -1,0 +1,60 @@
+import { Writable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { CsvError, parse as parseStream, type Options } from 'csv-parse';
+import { parse } from 'csv-parse/sync';
+import { Refusal } from '../../refusal.ts';
+import { SAMPLE_ROWS, type Input, type Table, type TableFinder } from './table.ts';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const OPTIONS: Options = {
+  bom: true,
+  ltrim: true,
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_column_count: true,
+  relax_quotes: true,
+  max_record_size: 1024 * 1024,
+};
+
+/** The delimiter is whichever one yields a wanted header near the top. */
+export function csvTables(input: Input, head: Buffer): TableFinder {
+  return (accepts) => {
+    for (const delimiter of DELIMITERS) {
+      const rows: string[][] = parse(head, { ...OPTIONS, delimiter, to: 200, skip_records_with_error: true });
+      const at = rows.findIndex(accepts);
+      if (at < 0) continue;
+      const table: Table = {
+        header: rows[at],
+        above: rows.slice(0, at),
+        sample: rows.slice(at + 1, at + 1 + SAMPLE_ROWS),
+        unit: 'line',
+        forEachRow: (visit) => readRows(input, delimiter, at + 1, visit),
+      };
+      return [table];
+    }
+    return [];
+  };
+}
+
+async function readRows(input: Input, delimiter: string, skipped: number, visit: Parameters<Table['forEachRow']>[0]) {
+  let [rows, line] = [0, 1];
+  const sink = new Writable({
+    objectMode: true,
+    write(cells: string[], _encoding, done) {
+      try {
+        if (rows++ >= skipped) visit(cells, line);
+      } catch (error) {
+        return done(error as Error);
+      }
+      // Counted here because the parser's own record information triples its time.
+      line++;
+      for (const cell of cells) if (cell.includes('\n')) line += cell.split('\n').length - 1;
+      done();
+    },
+  });
+  try {
+    await pipeline(input.open(), parseStream({ ...OPTIONS, delimiter }), sink);
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw new Refusal(`has an unclosed quote or an endless row near line ${line}`);
+  }
+}
