@@ -1,13 +1,13 @@
 import type { AnalysisEvent, AnalystKind } from '@chart-analyzer/core/contract';
 import type { Briefing } from './briefing.ts';
 
-export type ReplyEvent = Extract<AnalysisEvent, { type: 'context' | 'text' | 'done' }>;
+export type Emit = (event: Extract<AnalysisEvent, { type: 'reading' | 'context' | 'text' }>) => void;
 
 export interface Analyst {
   readonly name: string;
   readonly kind: AnalystKind;
-  /** Yields `context`, then `text`, then `done`; or throws. Aborting the signal stops the work. */
-  reply(briefing: Briefing, signal: AbortSignal): AsyncIterable<ReplyEvent>;
+  /** Emits `context` and then `text`, or throws. Aborting the signal stops the work. */
+  reply(briefing: Briefing, emit: Emit, signal: AbortSignal): Promise<{ cutOff: boolean }>;
   close?(): Promise<void>;
 }
 

@@ -1,4 +1,4 @@
-import type { Reading, Since, Snapshot, TemplateKind, WireMessage } from '@chart-analyzer/core/contract';
+import type { Bar, Reading, Since, Snapshot, TemplateKind, WireMessage } from '@chart-analyzer/core/contract';
 
 /** Everything that an analyst may draw on for one reply. */
 export interface Briefing {
@@ -9,5 +9,7 @@ export interface Briefing {
   /** Empty for the first analysis; otherwise ends with the new question. */
   messages: WireMessage[];
   since: Since | null;
+  /** The candles after the snapshot, as quoted today. */
+  laterBars?: Bar[];
   today: Date;
 }

@@ -5,8 +5,8 @@ import { BUILT_IN_NAME, writeBuiltInReply } from './built-in/index.ts';
 export const ruleAnalyst: Analyst = {
   name: BUILT_IN_NAME,
   kind: 'built-in',
-  async *reply(briefing) {
-    yield {
+  async reply(briefing, emit) {
+    emit({
       type: 'context',
       analyst: this.name,
       analystKind: this.kind,
@@ -15,8 +15,8 @@ export const ruleAnalyst: Analyst = {
       turnsOmitted: 0,
       turnsRecalled: 0,
       since: briefing.since,
-    };
-    for (const text of writeBuiltInReply(briefing).split(/(?<=\n\n)/)) yield { type: 'text', text };
-    yield { type: 'done', cutOff: false };
+    });
+    for (const text of writeBuiltInReply(briefing).split(/(?<=\n\n)/)) emit({ type: 'text', text });
+    return { cutOff: false };
   },
 };

@@ -3,31 +3,27 @@ import {
   analysisRequestSchema,
   INSTALL_ID_HEADER,
   installIdSchema,
-  type AnalysisEvent,
   type AnalysisRequest,
 } from '@chart-analyzer/core/contract';
 import { readChart } from '@chart-analyzer/core/reading';
 import { computeSince } from '@chart-analyzer/core/since';
 import type { FastifyInstance } from 'fastify';
-import { ReplyFailure } from '../analyst/analyst.ts';
+import { ReplyFailure, type Emit } from '../analyst/analyst.ts';
 import { checked } from '../refusal.ts';
 import { admitRequest } from './hourly-limit.ts';
 import { openLimitStore } from './limit-store.ts';
 import { ReplyStream } from './reply-stream.ts';
 import type { Services } from './server.ts';
 
-async function* analyse(
-  request: AnalysisRequest,
-  { market, analysts }: Services,
-  signal: AbortSignal,
-): AsyncGenerator<AnalysisEvent> {
+async function analyse(request: AnalysisRequest, { market, analysts }: Services, emit: Emit, signal: AbortSignal) {
   const { snapshot, messages } = request;
   const reading = request.reading ?? readChart(snapshot);
-  if (messages.length === 0) yield { type: 'reading', reading };
+  if (messages.length === 0) emit({ type: 'reading', reading });
   // A conversation stands alone: it goes on when the ticker is delisted or the price source is down.
   const current = await market.barsFrom(snapshot.ticker, snapshot.interval, snapshot.candles.t[0]).catch(() => []);
   const since = computeSince(snapshot, reading, current);
-  yield* analysts.current().reply({ ...request, reading, since, today: new Date() }, signal);
+  const laterBars = since ? current.filter(({ t }) => t > snapshot.candles.t.at(-1)!) : [];
+  return analysts.current().reply({ ...request, reading, since, laterBars, today: new Date() }, emit, signal);
 }
 
 export async function addAnalysisRoute(app: FastifyInstance, services: Services): Promise<void> {
@@ -51,7 +47,7 @@ export async function addAnalysisRoute(app: FastifyInstance, services: Services)
       stream.stop();
       open.delete(stream);
     });
-    void stream.relay((signal) => analyse(request, services, signal));
+    void stream.relay((emit, signal) => analyse(request, services, emit, signal));
     return reply
       .headers({ 'content-type': 'application/x-ndjson', 'cache-control': 'no-store', 'x-accel-buffering': 'no' })
       .send(stream.body);

@@ -11,6 +11,8 @@ export interface LimitStore {
   close(): void;
 }
 
+type Sweepable = RateLimiterSQLite & { clearExpired(before: number): Promise<void> };
+
 // The limits differ by counter, so the caller compares them and `points` is not used.
 const HOURLY = { points: 1, duration: 3600, keyPrefix: 'chart-analyzer' };
 
@@ -24,7 +26,7 @@ function openFileStore(dataDir: string): Promise<LimitStore> {
       (error) => (error ? reject(error) : resolve({ counters, close })),
     );
     // The library's own sweep cannot be stopped, and would outlive the database.
-    const sweep = setInterval(() => counters.clearExpired(Date.now()).catch(() => {}), 300_000).unref();
+    const sweep = setInterval(() => (counters as Sweepable).clearExpired(Date.now()).catch(() => {}), 300_000).unref();
     function close() {
       clearInterval(sweep);
       database.close();

@@ -1,9 +1,11 @@
 import { PassThrough } from 'node:stream';
 import type { AnalysisEvent } from '@chart-analyzer/core/contract';
-import { ReplyFailure } from '../analyst/analyst.ts';
+import { ReplyFailure, type Emit } from '../analyst/analyst.ts';
 import type { Refund } from './hourly-limit.ts';
 
 const WAIT_EVERY_MS = 3000;
+
+const toLine = (event: AnalysisEvent) => `${JSON.stringify(event)}\n`;
 
 /** One reply as lines of JSON: `wait` fills any silence, and exactly one `done` or `error` ends it. */
 export class ReplyStream {
@@ -13,13 +15,11 @@ export class ReplyStream {
 
   constructor(private readonly refund: Refund) {}
 
-  async relay(source: (signal: AbortSignal) => AsyncIterable<AnalysisEvent>): Promise<void> {
+  async relay(write: (emit: Emit, signal: AbortSignal) => Promise<{ cutOff: boolean }>): Promise<void> {
+    const { signal } = this.work;
     try {
-      for await (const event of source(this.work.signal)) {
-        if (this.work.signal.aborted) return;
-        this.write(event);
-      }
-      if (this.stop()) this.body.end();
+      const { cutOff } = await write((event) => signal.aborted || this.write(event), signal);
+      if (this.stop()) this.body.end(toLine({ type: 'done', cutOff }));
     } catch (error) {
       await this.fail(error);
     }
@@ -33,8 +33,7 @@ export class ReplyStream {
     if (!known) console.error(`/analysis failed: ${(error as Error).name}`);
     const { message, retryable } = known ? error : new ReplyFailure('The backend failed to answer');
     await this.refund();
-    this.write({ type: 'error', message, retryable });
-    this.body.end();
+    this.body.end(toLine({ type: 'error', message, retryable }));
   }
 
   /** Stops the analyst's work. False if it was stopped before. */
@@ -46,7 +45,7 @@ export class ReplyStream {
   }
 
   private write(event: AnalysisEvent): void {
-    this.body.write(`${JSON.stringify(event)}\n`);
-    if (!this.work.signal.aborted) this.heartbeat.refresh();
+    this.body.write(toLine(event));
+    this.heartbeat.refresh();
   }
 }

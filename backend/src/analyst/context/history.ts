@@ -1,0 +1,108 @@
+import { Notes } from './notes.ts';
+import { toPassages, varied, type Passage } from './passages.ts';
+import { findRelevant, looksBack } from './relevance.ts';
+import { clip, MESSAGE_TOKENS, takeWhileFits, type Count } from './room.ts';
+import { userStatements } from './statements.ts';
+import { turnCost, type Turn } from './turns.ts';
+
+/** Recall gains nothing from more room than this, and every token of it is read anew at each turn. */
+const AMPLE_ROOM = 3600;
+const SHARE = { latest: 0.2, ownWords: 0.15, passages: 0.15, turns: 0.2, lookingBack: 0.4 };
+
+const singly = (passages: Passage[]) => passages.map((passage) => [passage]);
+
+/** The follow-ups so far, and which of them to show for a question. */
+export class History {
+  private readonly costs = new Map<Turn, number>();
+  private analysed?: { passages: Passage[]; statements: Passage[] };
+
+  constructor(
+    private readonly turns: readonly Turn[],
+    private readonly count: Count,
+  ) {}
+
+  /** The room that serves this conversation well: all of it, or the user's statements and `forRecall` more. */
+  roomWanted(forRecall: number): number {
+    const whole = this.costIfWithin(forRecall);
+    if (whole !== undefined) return whole;
+    const notes = new Notes(AMPLE_ROOM, this.count);
+    notes.take(singly(this.analyse().statements));
+    return this.costIfWithin(forRecall + notes.used) ?? forRecall + notes.used;
+  }
+
+  /** The newest turns word for word, and notes of what the older ones hold for this question. */
+  fit(question: string, room: number, today: Date) {
+    const { turns, count } = this;
+    if (this.costIfWithin(room) !== undefined) return { recent: turns, notes: '', recalled: 0, omitted: 0 };
+
+    const share = (part: keyof typeof SHARE) => SHARE[part] * Math.min(room, AMPLE_ROOM);
+    const latest = this.latest(share('latest'), room / 3);
+    const notes = new Notes(room - latest.used, count);
+    const { passages, statements } = this.analyse();
+    const isTrimmed = ({ turn }: Passage) => turn < turns.length - latest.whole;
+    const trimmed = passages.filter(isTrimmed);
+    const relevant = findRelevant(question, turns, trimmed, today);
+    const stated = new Set(statements.filter(isTrimmed));
+
+    notes.take(singly(relevant.passages.filter((passage) => stated.has(passage))), share('ownWords'));
+    notes.take(
+      relevant.pointedAt.flatMap((turn) => [turn.filter(({ byUser }) => byUser), turn]),
+      share('turns'),
+    );
+    notes.take(singly(relevant.passages), share('passages'));
+    notes.take(relevant.turns, share('turns'));
+    notes.take(singly([...stated]));
+    if (looksBack(question)) {
+      // What was said only once is what the chart cannot tell again, and it may share no word with the question.
+      const unusual = varied(
+        trimmed.toReversed().sort((a, b) => b.rarity - a.rarity),
+        1,
+      ).filter(({ rarity }) => rarity > 0.6);
+      notes.take(singly(unusual), share('lookingBack'));
+      notes.take(singly(relevant.passages), share('lookingBack'));
+    }
+
+    const more = this.steadyCount(this.newest(room - notes.used).taken.length);
+    const recent = more >= latest.turns.length && more > 0 ? turns.slice(-more) : latest.turns;
+    const wholeFrom = turns.length - Math.max(more, latest.whole);
+    const written = notes.write(passages.filter(({ turn }) => turn < wholeFrom));
+    const recalled = Math.min(written.turns, turns.length - recent.length);
+    return { recent, notes: written.text, recalled, omitted: turns.length - recent.length - recalled };
+  }
+
+  /** The newest turns that fit the room; failing that the last one, cut short if it is over `most`. */
+  private latest(room: number, most: number) {
+    const last = this.turns[this.turns.length - 1];
+    const { taken, used } = this.newest(Math.max(room, Math.min(most, this.cost(last))));
+    if (taken.length) return { turns: taken.toReversed(), used, whole: taken.length };
+    const question = clip(last.question, most / 2, this.count);
+    const answer = clip(last.answer, most - this.count(question) - 2 * MESSAGE_TOKENS, this.count);
+    const cost = turnCost({ question, answer }, this.count);
+    return cost <= most ? { turns: [{ question, answer }], used: cost, whole: 0 } : { turns: [], used: 0, whole: 0 };
+  }
+
+  /** Drops old turns several at a time, so that the prompt starts the same for a while and stays cached. */
+  private steadyCount(most: number): number {
+    const step = 2 ** Math.floor(Math.log2(Math.max(1, most / 3)));
+    return this.turns.length - Math.ceil((this.turns.length - most) / step) * step;
+  }
+
+  private costIfWithin(room: number): number | undefined {
+    const { taken, used } = this.newest(room);
+    return taken.length === this.turns.length ? used : undefined;
+  }
+
+  private newest(room: number) {
+    return takeWhileFits(this.turns.toReversed(), room, (turn) => this.cost(turn));
+  }
+
+  private cost(turn: Turn): number {
+    if (!this.costs.has(turn)) this.costs.set(turn, turnCost(turn, this.count));
+    return this.costs.get(turn)!;
+  }
+
+  private analyse() {
+    const passages = this.analysed?.passages ?? toPassages(this.turns);
+    return (this.analysed ??= { passages, statements: userStatements(passages) });
+  }
+}

@@ -1,0 +1,32 @@
+import { splitSentences } from '../sentences.ts';
+
+/** The tokens in a text. */
+export type Count = (text: string) => number;
+
+/** What a chat template adds around a message, at most. */
+export const MESSAGE_TOKENS = 8;
+/** No tokenizer packs real text tighter, so a text can be known to be too long without counting. */
+export const MOST_CHARACTERS_A_TOKEN = 16;
+
+/** The leading items whose costs add up to no more than the room, and that sum. */
+export function takeWhileFits<Item>(items: readonly Item[], room: number, cost: (item: Item) => number) {
+  const taken: Item[] = [];
+  let used = 0;
+  for (const item of items) {
+    const total = used + cost(item);
+    if (total > room) break;
+    taken.push(item);
+    used = total;
+  }
+  return { taken, used };
+}
+
+const CUT_MARK = ' […]';
+
+/** The text, or as many of its opening sentences as fit, or failing that its opening words. */
+export function clip(text: string, room: number, count: Count): string {
+  if (count(text) <= room) return text;
+  const opening = (pieces: string[]) => takeWhileFits(pieces, room - count(CUT_MARK), count).taken.join('');
+  const kept = opening(splitSentences(text)).trim() || opening(text.match(/\s*\S{1,20}/gu) ?? []);
+  return kept + CUT_MARK;
+}

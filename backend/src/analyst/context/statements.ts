@@ -1,0 +1,44 @@
+import { TOPICS } from '../trading-talk.ts';
+import { varied, type Passage } from './passages.ts';
+
+const ASKS =
+  /\?\W*$|^\W*(?:(?:and|so|but|ok|okay|please|now)\W+)*(?:what|why|how|which|where|is|are|does|did|can|could|should|would|explain|tell|show|describe|give|walk|compare|summari[sz]e)\b/i;
+/** Speaks of the user, as "should I" and "I wonder" do not. */
+const ABOUT_SELF =
+  /\b(?:my|mine|our|im|ive)\b|(?<!\b(?:should|can|could|do|would|shall|might|did) )\b(?:i|we)\b(?! (?:wonder|see|guess|get it|understand|was wondering))/i;
+const STANDING_WORDS =
+  /\b(?:remember|note|record|fyi|keep in mind|from now on|always|never|actually|instead|correction|changed?|moved|raised|lowered|no longer|make (?:that|it))\b/i;
+const PERSONAL_TOPICS = new Set(TOPICS.filter(({ personal }) => personal).map(({ name }) => name));
+const WORTH_KEEPING = 2.5;
+const SAME_WORDING = 6;
+
+function weight({ text, terms, rarity }: Passage): number {
+  const aboutSelf = ABOUT_SELF.test(text);
+  const asks = ASKS.test(text);
+  if (asks && !aboutSelf) return 0;
+  const signs = [
+    aboutSelf,
+    !asks,
+    /\d/.test(text),
+    STANDING_WORDS.test(text),
+    terms.some((term) => PERSONAL_TOPICS.has(term)),
+  ];
+  return signs.filter(Boolean).length + 3 * rarity;
+}
+
+/**
+ * What the user has stated rather than asked, weightiest first. These are kept whatever the question, because no
+ * search can tell that "am I in profit?" needs "I bought at 163".
+ */
+export function userStatements(passages: readonly Passage[]): Passage[] {
+  const weighed = passages
+    .filter(({ byUser }) => byUser)
+    .map((passage) => ({ passage, weight: weight(passage) }))
+    .filter((each) => each.weight >= WORTH_KEEPING)
+    .reverse()
+    .sort((a, b) => b.weight - a.weight);
+  return varied(
+    weighed.map(({ passage }) => passage),
+    SAME_WORDING,
+  );
+}

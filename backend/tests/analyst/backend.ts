@@ -1,0 +1,52 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { analysisEventSchema, type AnalysisEvent, type Bar } from '@chart-analyzer/core/contract';
+import { openAnalysts } from '../../src/analyst/index.ts';
+import { createServer } from '../../src/api/server.ts';
+import { openMarket } from '../../src/market/index.ts';
+import { readSettings } from '../../src/settings.ts';
+
+export async function* eventsOf(response: Response): AsyncGenerator<AnalysisEvent> {
+  let pending = '';
+  for await (const text of response.body!.pipeThrough(new TextDecoderStream())) {
+    const lines = (pending + text).split('\n');
+    pending = lines.pop()!;
+    for (const line of lines) yield analysisEventSchema.parse(JSON.parse(line));
+  }
+}
+
+export async function readReply(stream: AsyncIterable<AnalysisEvent>) {
+  const events: AnalysisEvent[] = [];
+  for await (const event of stream) if (event.type !== 'wait') events.push(event);
+  const text = events.map((event) => (event.type === 'text' ? event.text : '')).join('');
+  return { events, text, context: events.findLast((event) => event.type === 'context'), end: events.at(-1) };
+}
+
+/** The real backend on a port and in a folder of its own. `currentBars` stand in for the market's candles. */
+export async function startBackend(environment: Record<string, string | undefined> = {}, currentBars?: Bar[]) {
+  const folder = mkdtempSync(join(tmpdir(), 'analysis-'));
+  const settings = readSettings({ DATA_DIR: folder, ...environment });
+  const market = await openMarket(settings);
+  if (currentBars) market.barsFrom = async () => currentBars;
+  const app = await createServer({ settings, market, analysts: await openAnalysts(settings) });
+  const url = await app.listen({ port: 0, host: '127.0.0.1' });
+
+  const post = (body: object, installId: string = crypto.randomUUID(), signal?: AbortSignal) =>
+    fetch(`${url}/analysis`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json', 'x-install-id': installId },
+      body: JSON.stringify(body),
+      signal,
+    });
+  return {
+    url,
+    market,
+    post,
+    ask: async (body: object, installId?: string) => readReply(eventsOf(await post(body, installId))),
+    async close() {
+      await app.close();
+      rmSync(folder, { recursive: true, force: true });
+    },
+  };
+}

@@ -1,0 +1,54 @@
+import { DAY_MS } from '@chart-analyzer/core/candles';
+import { DEFAULT_INDICATOR_CONFIG, type Bar, type Snapshot, type WireMessage } from '@chart-analyzer/core/contract';
+import { roundPrice } from '@chart-analyzer/core/format';
+import { takeSnapshot } from '@chart-analyzer/core/indicators';
+import { readChart } from '@chart-analyzer/core/reading';
+import type { Briefing } from '../../src/analyst/briefing.ts';
+
+/** Numbers from 0 to 1, the same for the same seed. */
+export function seeded(seed: number): () => number {
+  let state = (seed * 2654435761) % 2147483647 || 1;
+  return () => (state = (state * 48271) % 2147483647) / 2147483647;
+}
+
+/** A made-up stock that trades on every weekday up to Friday, May 29, 2026. */
+export function madeUpBars(count = 800, seed = 1): Bar[] {
+  const random = seeded(seed);
+  const times: number[] = [];
+  for (let t = Date.UTC(2026, 4, 29); times.length < count; t -= DAY_MS)
+    if (new Date(t).getUTCDay() % 6) times.unshift(t);
+  let c = 160;
+  return times.map((t) => {
+    const o = roundPrice(c * (0.995 + 0.01 * random()));
+    c = roundPrice(o * (0.98 + 0.04 * random()));
+    const [h, l] = [Math.max(o, c) * (1 + 0.01 * random()), Math.min(o, c) * (1 - 0.01 * random())].map(roundPrice);
+    return { t, o, h, l, c, v: Math.round(2e7 + 4e7 * random()) };
+  });
+}
+
+/** With every indicator, taken on the evening of the last candle. */
+export function snapshotOf(bars: Bar[], candleCount = 120, ticker = 'ACME'): Snapshot {
+  const takenAt = new Date(bars[bars.length - 1].t + 0.9 * DAY_MS);
+  return takeSnapshot(
+    { ticker, name: '', interval: '1D', bars, config: DEFAULT_INDICATOR_CONFIG, takenAt },
+    { builtIn: true, candleCount, includeIndicators: [] },
+  );
+}
+
+export function briefingOf(snapshot: Snapshot, messages: WireMessage[] = []): Briefing {
+  const today = new Date('2026-06-19T15:00:00Z');
+  return {
+    kind: 'outlook',
+    prompt: 'Give the outlook.',
+    snapshot,
+    reading: readChart(snapshot),
+    messages,
+    since: null,
+    today,
+  };
+}
+
+/** The first analysis, these questions and answers, and a new question. */
+export function conversation(turns: string[][], question: string, analysis = 'The first analysis.'): WireMessage[] {
+  return [analysis, ...turns.flat(), question].map((content, i) => ({ role: i % 2 ? 'user' : 'assistant', content }));
+}
