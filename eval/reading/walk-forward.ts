@@ -2,6 +2,7 @@ import { aggregateBars } from '@chart-analyzer/core/candles';
 import {
   BUILT_IN_TEMPLATES,
   DEFAULT_INDICATOR_CONFIG,
+  readingSchema,
   type Interval,
   type Reading,
 } from '@chart-analyzer/core/contract';
@@ -12,6 +13,7 @@ import { readStocks } from './stocks.ts';
 
 export interface Trial {
   year: number;
+  interval: Interval;
   reading: Reading;
   close: number;
   move: number;
@@ -38,13 +40,21 @@ export function walkForward(
       const takenAt = new Date(all[end - 1].t);
       const source = { ticker, name: ticker, interval, bars, config: DEFAULT_INDICATOR_CONFIG, takenAt };
       const snapshot = takeSnapshot(source, template);
-      const reading = readChart(snapshot);
+      const reading = readingSchema.parse(readChart(snapshot));
       const { close, move } = openChart(snapshot);
       const future = all.slice(end, end + HORIZON);
       const touched = future.some(({ h, l }) =>
         reading.direction === 'up' ? h >= reading.target : l <= reading.target,
       );
-      trials.push({ year: takenAt.getUTCFullYear(), reading, close, move, touched, finalClose: future[HORIZON - 1].c });
+      trials.push({
+        year: takenAt.getUTCFullYear(),
+        interval,
+        reading,
+        close,
+        move,
+        touched,
+        finalClose: future[HORIZON - 1].c,
+      });
     }
   }
   return trials;

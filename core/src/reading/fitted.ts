@@ -1,6 +1,6 @@
-// Written by eval/reading/fit.ts. Distances are in typical moves.
+// Written by eval/reading/fit.ts. Drift is in log terms; distances are in typical moves.
 export const FITTED = {
-  '1D': { reachUp: 0.71, reachDown: 0.66, shape: 1.19, rangeLow: -1.37, rangeHigh: 1.42 },
-  '1W': { reachUp: 0.8, reachDown: 0.6, shape: 1.09, rangeLow: -1.14, rangeHigh: 1.48 },
-  '1M': { reachUp: 0.87, reachDown: 0.58, shape: 1.33, rangeLow: -0.97, rangeHigh: 1.59 },
+  '1D': { reach: 0.685, shape: 1.186, drift: 0.0015, rangeLow: -1.37, rangeHigh: 1.42 },
+  '1W': { reach: 0.686, shape: 1.089, drift: 0.012, rangeLow: -1.14, rangeHigh: 1.48 },
+  '1M': { reach: 0.709, shape: 1.365, drift: 0.036, rangeLow: -0.97, rangeHigh: 1.59 },
 };

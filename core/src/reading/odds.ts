@@ -4,9 +4,12 @@ import { FITTED } from './fitted.ts';
 
 /** In candles. The fitted figures hold for this horizon only. */
 export const HORIZON = 10;
+const LARGEST_TILT = 0.4;
+
+type Scale = Pick<Chart, 'close' | 'move' | 'interval'>;
 
 /** The signed distance from the close, in typical moves. */
-export function movesTo({ close, move }: Chart, price: number): number {
+export function movesTo({ close, move }: Scale, price: number): number {
   return Math.log(price / close) / move;
 }
 
@@ -18,15 +21,15 @@ export function priceAt({ close, move }: Chart, moves: number): number {
   return price > 0 ? roundPrice(price) : exact;
 }
 
-/** A Weibull curve: half of all horizons get as far as `reach`, and `shape` says how fast the rest thin out. */
-export function chanceOfReaching(distance: number, reach: number, shape: number): number {
-  return 0.5 ** ((Math.abs(distance) / reach) ** shape);
-}
-
-/** The chance that a high or low touches this price within the horizon. */
-export function touchChance(chart: Chart, price: number): number {
-  const { reachUp, reachDown, shape } = FITTED[chart.interval];
-  return chanceOfReaching(movesTo(chart, price), price > chart.close ? reachUp : reachDown, shape);
+/**
+ * The chance that a high or low touches this price within the horizon. It is a Weibull curve: half of all horizons
+ * get as far as `reach`, and `shape` says how fast the rest thin out. The market's upward `drift` lengthens the reach
+ * upwards and shortens it downwards, the more so the calmer the stock.
+ */
+export function touchChance(chart: Scale, price: number, { reach, shape, drift } = FITTED[chart.interval]): number {
+  const moves = movesTo(chart, price);
+  const tilt = Math.sign(moves) * Math.min(drift / chart.move, LARGEST_TILT);
+  return 0.5 ** ((Math.abs(moves) / (reach * Math.exp(tilt))) ** shape);
 }
 
 /** An 80% interval for the close at the horizon. */
