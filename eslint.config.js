@@ -23,7 +23,13 @@ zones.push(
 export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'test-results/']),
   expo,
-  { files: ['**/*.{ts,tsx}'], rules: Object.assign({}, ...typescript.configs.recommended.map(({ rules }) => rules)) },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      ...Object.assign({}, ...typescript.configs.recommended.map(({ rules }) => rules)),
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
   {
     settings: { 'import/resolver': { typescript: { project: `${import.meta.dirname}/frontend/tsconfig.json` } } },
     rules: {
@@ -33,7 +39,6 @@ export default defineConfig([
       'import/export': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
-      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
   },
   {

@@ -1,0 +1,30 @@
+import type { BackendStatus } from '@chart-analyzer/core/contract';
+import type { FastifyInstance } from 'fastify';
+import type { Analysts } from '../analyst/index.ts';
+import type { Market } from '../market/index.ts';
+import type { Settings } from '../settings.ts';
+import { addAnalysisRoute } from './analysis.ts';
+import { createHttpServer } from './http.ts';
+import { addMarketRoutes } from './market.ts';
+import { addWebApp } from './web-app.ts';
+
+export interface Services {
+  settings: Settings;
+  market: Market;
+  analysts: Analysts;
+}
+
+/** The whole API. Closing it ends open streams and then closes the services. */
+export async function createServer(services: Services): Promise<FastifyInstance> {
+  const { settings, market, analysts } = services;
+  const app = await createHttpServer(settings);
+  app.addHook('onClose', async () => {
+    await Promise.all([analysts.close(), market.close()]);
+  });
+
+  app.get('/status', (): BackendStatus => ({ analyst: analysts.status(), prices: market.status() }));
+  await addMarketRoutes(app, market);
+  await addAnalysisRoute(app, services);
+  await addWebApp(app);
+  return app;
+}
