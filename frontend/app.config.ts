@@ -1,0 +1,33 @@
+import type { ExpoConfig } from 'expo/config';
+
+const PAGE_COLOR = '#0F172A';
+const APP_ID = process.env.APP_ID ?? 'org.example.chartanalyzer';
+const BACKEND_URL = process.env.BACKEND_URL;
+
+if (process.env.EAS_BUILD && !BACKEND_URL)
+  throw new Error('Set BACKEND_URL in eas.json: a built app cannot find its backend by itself');
+
+export default {
+  name: 'Chart Analyzer',
+  slug: 'ai-stock-chart-analyzer',
+  scheme: 'chartanalyzer',
+  version: '0.1.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: PAGE_COLOR,
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID },
+  android: {
+    package: APP_ID,
+    predictiveBackGestureEnabled: false,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: PAGE_COLOR },
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  plugins: [
+    'expo-router',
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: PAGE_COLOR }],
+    ['./plugins/with-storage-size.js', { megabytes: 512 }],
+  ],
+  experiments: { reactCompiler: true },
+  extra: { backendUrl: BACKEND_URL, backendPort: process.env.BACKEND_PORT },
+} satisfies ExpoConfig;

@@ -1,0 +1,106 @@
+import {
+  analysisEventSchema,
+  backendStatusSchema,
+  barSchema,
+  CANDLE_HEADERS,
+  INSTALL_ID_HEADER,
+  listingSchema,
+  priceSourceSchema,
+  streamEventSchema,
+} from '@chart-analyzer/core/contract';
+import { z } from 'zod';
+import { backendUrl } from './backend-url';
+import { installId } from './ids';
+import { ApiFailure, type MarketApi } from './market-api';
+import { readLines } from './read-lines';
+
+const DATA_TIMEOUT_MS = 30_000;
+const STATUS_TIMEOUT_MS = 5000;
+const listingsSchema = z.array(listingSchema);
+const barsSchema = z.array(barSchema);
+
+type Query = Record<string, string | number | undefined>;
+
+function address(path: string, query: Query = {}): string {
+  const given = Object.entries(query).flatMap(([name, value]) => (value === undefined ? [] : [[name, String(value)]]));
+  return `${backendUrl()}${path}${given.length ? `?${new URLSearchParams(given)}` : ''}`;
+}
+
+/** Sends a request and reads its reply, turning whatever goes wrong into an `ApiFailure`. */
+async function exchange<Result>(url: string, init: RequestInit, read: (response: Response) => Promise<Result>) {
+  try {
+    const response = await fetch(url, {
+      ...init,
+      headers: { ...init.headers, [INSTALL_ID_HEADER]: await installId() },
+    });
+    if (response.ok) return await read(response);
+    const { error } = await response.json().catch(() => ({}));
+    // An error page that is not ours comes from a proxy that could not reach the backend either.
+    if (typeof error !== 'string') throw new ApiFailure();
+    throw new ApiFailure(error, response.status, Number(response.headers.get('retry-after')) || undefined);
+  } catch (error) {
+    if (error instanceof ApiFailure) throw error;
+    const garbled = error instanceof z.ZodError || error instanceof SyntaxError;
+    throw garbled ? new ApiFailure('The server sent a reply that this app cannot read.', 200) : new ApiFailure();
+  }
+}
+
+async function get<Schema extends z.ZodType>(url: string, schema: Schema, timeoutMs = DATA_TIMEOUT_MS) {
+  const timeout = new AbortController();
+  const timer = setTimeout(() => timeout.abort(), timeoutMs);
+  return exchange(url, { signal: timeout.signal }, async (response) => ({
+    body: schema.parse(await response.json()),
+    headers: response.headers,
+  })).finally(() => clearTimeout(timer));
+}
+
+export const httpApi: MarketApi = {
+  getStatus: async () => (await get(address('/status'), backendStatusSchema, STATUS_TIMEOUT_MS)).body,
+
+  getSymbols: async (exchange) => (await get(address('/symbols', { exchange }), listingsSchema)).body,
+
+  async getCandles(query) {
+    const { body, headers } = await get(address('/candles', query), barsSchema);
+    return {
+      bars: body,
+      source: priceSourceSchema.safeParse(headers.get(CANDLE_HEADERS.source)).data,
+      staleSince: headers.get(CANDLE_HEADERS.staleSince) ?? undefined,
+    };
+  },
+
+  openStream(ticker, listener) {
+    let closed = false;
+    let socket: WebSocket | undefined;
+    void installId().then((id) => {
+      if (closed) return;
+      // Browsers cannot set headers on a WebSocket.
+      socket = new WebSocket(address('/stream', { ticker, installId: id }).replace(/^http/, 'ws'));
+      socket.onmessage = ({ data }) => {
+        const event = streamEventSchema.safeParse(JSON.parse(data)).data;
+        if (event && !closed) listener.onEvent(event);
+      };
+      socket.onclose = () => closed || listener.onDrop();
+    });
+    return () => {
+      closed = true;
+      socket?.close();
+    };
+  },
+
+  analyze(request, onEvent, signal) {
+    const init = {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify(request),
+      signal,
+    };
+    return exchange(address('/analysis'), init, async ({ body }) => {
+      if (!body) return;
+      await readLines(body, (line) => {
+        // A later backend may add kinds of event, which this app can do without.
+        const event = analysisEventSchema.safeParse(JSON.parse(line)).data;
+        if (event) onEvent(event);
+      });
+    });
+  },
+};

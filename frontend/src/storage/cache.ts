@@ -1,0 +1,107 @@
+import { toBars, toColumns } from '@chart-analyzer/core/candles';
+import {
+  priceSourceSchema,
+  type Bar,
+  type Exchange,
+  type Listing,
+  type PriceSource,
+} from '@chart-analyzer/core/contract';
+import { z } from 'zod';
+import { collection } from './collection';
+import { CACHE_FOLDER } from './disk';
+
+// The cache can always be fetched again, so a failure to read or write it is never an error.
+
+const MAX_CACHED_CHARTS = 24;
+const MAX_CACHED_CANDLES = 1000;
+const CHART_PREFIX = 'candles.';
+const ignore = () => undefined;
+
+const numbers = z.array(z.number());
+const chartRecords = collection(
+  CACHE_FOLDER,
+  z.object({
+    candles: z.object({ t: numbers, o: numbers, h: numbers, l: numbers, c: numbers, v: numbers }),
+    forming: z.boolean(),
+    source: priceSourceSchema.optional(),
+    fetchedAt: z.string(),
+  }),
+);
+const recentRecords = collection(CACHE_FOLDER, z.array(z.string()));
+
+// Rows rather than objects: thousands of repeated field names would take a fifth of a browser's storage.
+const listingRecords = collection(
+  CACHE_FOLDER,
+  z.object({
+    updatedAt: z.string(),
+    rows: z.array(
+      z.tuple([
+        z.string(),
+        z.string(),
+        z.string().nullable(),
+        z.tuple([z.number(), z.number(), priceSourceSchema]).nullable(),
+      ]),
+    ),
+  }),
+);
+
+export interface CachedChart {
+  bars: Bar[];
+  source?: PriceSource;
+  fetchedAt: string;
+}
+
+export async function readCachedChart(id: string): Promise<CachedChart | undefined> {
+  const record = await chartRecords.read(CHART_PREFIX + id).catch(ignore);
+  if (!record) return undefined;
+  const bars = toBars(record.candles);
+  if (record.forming) bars[bars.length - 1].forming = true;
+  return { bars, source: record.source, fetchedAt: record.fetchedAt };
+}
+
+async function evictOldCharts(newest: string): Promise<void> {
+  const earlier = (await recentRecords.read('recent').catch(ignore)) ?? [];
+  const kept = [...new Set([newest, ...earlier])].slice(0, MAX_CACHED_CHARTS);
+  await recentRecords.write('recent', kept);
+  const names = await chartRecords.ids();
+  await chartRecords.remove(names.filter((name) => name.startsWith(CHART_PREFIX) && !kept.includes(name)));
+}
+
+let lastChartWrite: Promise<void> = Promise.resolve();
+
+export function cacheChart(id: string, { bars, source, fetchedAt }: CachedChart): Promise<void> {
+  const name = CHART_PREFIX + id;
+  const candles = toColumns(bars.slice(-MAX_CACHED_CANDLES));
+  // One at a time, or two charts saved together would each evict the other.
+  lastChartWrite = lastChartWrite
+    .then(() => evictOldCharts(name))
+    .then(() => chartRecords.write(name, { candles, forming: bars.at(-1)?.forming ?? false, source, fetchedAt }))
+    .catch(ignore);
+  return lastChartWrite;
+}
+
+export async function readCachedListings(exchange: Exchange): Promise<Listing[] | undefined> {
+  const record = await listingRecords.read(`symbols.${exchange}`).catch(ignore);
+  return record?.rows.map(([ticker, name, logoUrl, last]) => ({
+    ticker,
+    name,
+    exchange,
+    logoUrl,
+    updatedAt: record.updatedAt,
+    last: last && { t: last[0], close: last[1], source: last[2] },
+  }));
+}
+
+export function cacheListings(exchange: Exchange, listings: Listing[]): Promise<void> {
+  return listingRecords
+    .write(`symbols.${exchange}`, {
+      updatedAt: listings[0]?.updatedAt ?? '',
+      rows: listings.map(({ ticker, name, logoUrl, last }) => [
+        ticker,
+        name,
+        logoUrl,
+        last && [last.t, last.close, last.source],
+      ]),
+    })
+    .catch(ignore);
+}

@@ -1,0 +1,63 @@
+import {
+  basisRecords,
+  conversationRecords,
+  draftRecords,
+  readingRecords,
+  turnId,
+  turnRecords,
+  TURNS_FOLDER,
+  type Basis,
+  type Conversation,
+  type Turn,
+} from './conversation-records';
+import { listFolders, splitKey } from './disk';
+import { heldLocks } from './other-tabs';
+
+// Writes to several keys can be torn on iOS and the web. So a conversation's own record is written last and
+// removed first, and whatever is left without one is swept away.
+
+const partRecords = [basisRecords, readingRecords, draftRecords];
+
+/** The lock that a tab holds while it writes a turn. */
+export function turnLock(conversationId: string, id: string): string {
+  return turnRecords(conversationId).keyOf(id);
+}
+
+export async function createConversation(conversation: Conversation, basis: Basis, firstTurn: Turn): Promise<void> {
+  const { id } = conversation;
+  try {
+    await basisRecords.write(id, basis);
+    await turnRecords(id).write(turnId(firstTurn), firstTurn);
+    await conversationRecords.write(id, conversation);
+  } catch (error) {
+    await removeParts([id]).catch(() => {});
+    throw error;
+  }
+}
+
+export function saveTurn(turn: Turn): Promise<void> {
+  const { conversationId } = turn.question;
+  return turnRecords(conversationId).write(turnId(turn), turn, conversationRecords.keyOf(conversationId));
+}
+
+async function removeParts(ids: string[]): Promise<void> {
+  for (const records of partRecords) await records.remove(ids);
+  for (const turns of ids.map(turnRecords)) await turns.remove(await turns.ids());
+}
+
+export async function removeConversations(ids: string[]): Promise<void> {
+  await conversationRecords.remove(ids);
+  await removeParts(ids);
+}
+
+/** Finishes deletions, and undoes creations, that a kill cut short. It looks at keys alone. */
+export async function sweepLeftovers(): Promise<void> {
+  const owners = new Set((await Promise.all(partRecords.map((records) => records.ids()))).flat());
+  for (const [parent, id] of (await listFolders()).map(splitKey)) {
+    if (parent === TURNS_FOLDER) owners.add(id);
+  }
+  // Asked in this order, a conversation that another tab is creating is either still locked or already listed.
+  for (const lock of await heldLocks()) owners.delete(lock.split('/')[1]);
+  for (const id of await conversationRecords.ids()) owners.delete(id);
+  await removeParts([...owners]);
+}
