@@ -1,0 +1,1 @@
+export { MarketsTab as default } from '@/features/markets/MarketsTab';

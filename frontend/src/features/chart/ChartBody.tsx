@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { FailurePanel, LoadingBlock, NothingHere } from '@/components/ui/Placeholders';
+import { space } from '@/constants/tokens';
+import type { ChartCandles } from './data/candle-store';
+
+/** The chart fills the screen, and the page scrolls where the screen is too short for it. */
+export function ChartBody({ children }: { children: ReactNode }) {
+  return <ScrollView contentContainerStyle={styles.body}>{children}</ScrollView>;
+}
+
+/** Stands where the chart would, while there are no candles to draw. */
+export function NoCandles({ ticker, chart, onRetry }: { ticker: string; chart: ChartCandles; onRetry(): void }) {
+  if (chart.failure)
+    return <FailurePanel title="The chart could not be loaded" detail={chart.failure} onRetry={onRetry} />;
+  if (!chart.bars) return <LoadingBlock label="Loading the chart" height={320} />;
+  return (
+    <NothingHere
+      icon="chart"
+      title={`No prices for ${ticker} yet`}
+      detail="Whoever runs this app's server can add them: import a price file with “npm run import”, or set CANDLES_URL. The Prices page of the docs shows how."
+    />
+  );
+}
+
+export const fullChartStyle = { flex: 1, minHeight: 440 };
+
+const styles = StyleSheet.create({
+  body: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
+});

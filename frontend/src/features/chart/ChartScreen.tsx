@@ -1,0 +1,115 @@
+import { canonicalTicker, INTERVALS, intervalSchema, type Template } from '@chart-analyzer/core/contract';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Action } from '@/components/ui/Action';
+import { Choice } from '@/components/ui/Choice';
+import { Fill, Row } from '@/components/ui/Layout';
+import { Page } from '@/components/ui/Page';
+import { space } from '@/constants/tokens';
+import { startAnalysis } from '@/features/chat/state/start-analysis';
+import { useListing } from '@/features/markets/listing-store';
+import { IndicatorsSheet } from '@/features/settings/IndicatorsSheet';
+import { rememberTemplate, useIndicatorConfig, useSettings } from '@/features/settings/settings-store';
+import { TemplatePicker } from '@/features/templates/TemplatePicker';
+import { useOnline } from '@/services/connection';
+import { Alerts } from './Alerts';
+import { ChartBody, fullChartStyle, NoCandles } from './ChartBody';
+import { loadOlderCandles, refreshCandles } from './data/candle-store';
+import { plotOfBars } from './data/plot-data';
+import { useCandles } from './data/use-candles';
+import { useLiveFeed } from './data/use-live-feed';
+import { useOnScreen } from './data/use-on-screen';
+import { Freshness } from './Freshness';
+import { ChartPlot } from './plot/ChartPlot';
+import { Quote } from './Quote';
+
+const INITIAL_CANDLES = 70;
+const NARROW_WIDTH = 380;
+
+export function ChartScreen() {
+  const params = useLocalSearchParams<{ ticker: string; interval?: string }>();
+  const ticker = canonicalTicker(params.ticker);
+  const [defaultInterval] = useState(() => useSettings.getState().preferences.defaultInterval);
+  const interval = intervalSchema.catch(defaultInterval).parse(params.interval);
+  const [sheet, setSheet] = useState<'indicators' | 'templates'>();
+  const { width, fontScale } = useWindowDimensions();
+  const online = useOnline();
+  const onScreen = useOnScreen();
+
+  const name = useListing(ticker)?.name ?? '';
+  const config = useIndicatorConfig(ticker);
+  const daily = useCandles(ticker, '1D', onScreen);
+  const chart = useCandles(ticker, interval, onScreen && interval !== '1D');
+  const feed = useLiveFeed(ticker, interval, onScreen && daily.bars !== undefined);
+  const { bars } = chart;
+  const data = useMemo(() => (bars?.length ? plotOfBars(bars, interval, config) : undefined), [bars, interval, config]);
+
+  async function analyse(template: Template) {
+    if (!bars) return;
+    setSheet(undefined);
+    const id = await startAnalysis({ ticker, name, interval, bars, config }, template);
+    if (!id) return;
+    router.push(`/chat/${id}`);
+    void rememberTemplate(template.id);
+  }
+
+  function retry() {
+    for (const each of new Set([interval, '1D'] as const)) void refreshCandles(ticker, each);
+  }
+
+  return (
+    <Page wide title={ticker} subtitle={name} headerRight={<Quote daily={daily.bars ?? []} />}>
+      <ChartBody>
+        {data ? (
+          <>
+            <Freshness feed={feed} daily={daily} />
+            <ChartPlot
+              key={`${ticker} ${interval}`}
+              data={data}
+              initialCount={INITIAL_CANDLES}
+              onNeedOlder={() => loadOlderCandles(ticker, interval)}
+              style={fullChartStyle}
+            />
+            <Alerts data={data} forming={bars?.at(-1)?.forming ?? false} />
+          </>
+        ) : (
+          <NoCandles ticker={ticker} chart={chart} onRetry={retry} />
+        )}
+      </ChartBody>
+      <Row style={styles.toolbar}>
+        <Fill>
+          <Choice
+            label="Interval"
+            look="pills"
+            options={INTERVALS}
+            value={interval}
+            onChange={(next) => router.setParams({ interval: next })}
+          />
+        </Fill>
+        <Action
+          label="Indicators"
+          icon="indicators"
+          iconOnly={width / fontScale < NARROW_WIDTH}
+          onPress={() => setSheet('indicators')}
+        />
+        <Action
+          label="AI"
+          icon="sparkle"
+          tone="ai"
+          look="filled"
+          disabled={!online || !data}
+          onPress={() => setSheet('templates')}
+          style={styles.ai}
+        />
+      </Row>
+      {sheet === 'indicators' && <IndicatorsSheet ticker={ticker} onClose={() => setSheet(undefined)} />}
+      {sheet === 'templates' && <TemplatePicker onChoose={analyse} onClose={() => setSheet(undefined)} />}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { paddingHorizontal: space.lg, paddingBottom: space.md, paddingTop: space.xs },
+  ai: { minWidth: 76 },
+});

@@ -1,0 +1,33 @@
+import { formatDate } from '@chart-analyzer/core/format';
+import { Row } from '@/components/ui/Layout';
+import { localMoment } from '@/components/ui/local-time';
+import { Pill } from '@/components/ui/Pill';
+import type { ChartCandles } from './data/candle-store';
+import type { FeedState } from './data/live-feed';
+
+const FEED_WORDS: Record<FeedState, string> = {
+  connecting: 'Connecting',
+  waiting: 'Waiting for trades',
+  live: 'Live',
+  stale: 'Stale',
+  closed: 'Market closed',
+  none: 'No live feed',
+};
+
+/** Says in words how current the prices are. */
+export function Freshness({ feed, daily }: { feed: FeedState; daily: ChartCandles }) {
+  const { bars, source, staleSince, failure, fetchedAt } = daily;
+  const last = bars?.at(-1);
+  const unrefreshedSince = failure ? fetchedAt : staleSince;
+  return (
+    <Row wrap gap={6}>
+      <Pill testID="feed" dot text={FEED_WORDS[feed]} tone={feed === 'live' ? 'rising' : 'muted'} />
+      {source === 'simulated' && <Pill text="Simulated prices" tone="caution" />}
+      {last && source === 'sample' && <Pill text={`Sample to ${formatDate(last.t)}`} tone="caution" />}
+      {last && (source === 'import' || source === 'url') && feed !== 'live' && (
+        <Pill text={`Prices to ${formatDate(last.t)}`} />
+      )}
+      {unrefreshedSince && <Pill text={`Saved ${localMoment(unrefreshedSince)}`} tone="caution" />}
+    </Row>
+  );
+}

@@ -1,0 +1,107 @@
+import { INTERVALS, type Interval, type Tick } from '@chart-analyzer/core/contract';
+import { create } from 'zustand';
+import { api } from '@/services/api';
+import { explainFailure } from '@/services/connection';
+import type { CandlePage } from '@/services/market-api';
+import { cacheChart, readCachedChart } from '@/storage/cache';
+import { withFormingPeriod, withFreshBars, withTicks } from './merge-bars';
+
+/** The longest snapshot plus its indicators' warm-up. */
+const FIRST_PAGE = 1000;
+const OLDER_PAGE = 2000;
+const CHARTS_IN_MEMORY = 24;
+
+export interface ChartCandles extends Partial<CandlePage> {
+  fetchedAt?: string;
+  /** Whether the last request succeeded. Until one has, any candles are from the cache. */
+  current?: boolean;
+  hasOlder?: boolean;
+  failure?: string;
+}
+
+export const useCandleStore = create<Partial<Record<string, ChartCandles>>>(() => ({}));
+
+export const chartId = (ticker: string, interval: Interval) => `${ticker}.${interval}`;
+const held = (id: string): ChartCandles => useCandleStore.getState()[id] ?? {};
+
+function update(id: string, change: ChartCandles): void {
+  const { [id]: before, ...others } = useCandleStore.getState();
+  const kept = Object.entries(others).slice(1 - CHARTS_IN_MEMORY);
+  useCandleStore.setState({ ...Object.fromEntries(kept), [id]: { ...before, ...change } }, true);
+}
+
+/** Requests under way, oldest first, each with the trades that have arrived since it was sent. */
+let requests: { id: string; ticks: Tick[] }[] = [];
+const loadingOlder = new Set<string>();
+
+/** Shows what is cached at once, and then the backend's newest candles. */
+export async function refreshCandles(ticker: string, interval: Interval): Promise<void> {
+  const id = chartId(ticker, interval);
+  const request = { id, ticks: [] as Tick[] };
+  requests.push(request);
+  if (held(id).failure) update(id, { failure: undefined });
+  const cacheShown =
+    held(id).bars ?? readCachedChart(id).then((cached) => cached && !held(id).bars && update(id, cached));
+
+  try {
+    const page = await api.getCandles({ ticker, interval, limit: FIRST_PAGE });
+    const place = requests.indexOf(request);
+    if (place < 0) return;
+    // Earlier requests for this chart are overtaken, and their replies are dropped.
+    requests = requests.filter((other, order) => other.id !== id || order > place);
+
+    // A trade that carries the day's volume can be folded twice without harm; any other must be newer than the reply.
+    const included = page.bars.at(-1)?.tradedAt ?? 0;
+    const missed = request.ticks.filter((tick) => tick.dayVolume !== undefined || tick.t > included);
+    const bars = withTicks(withFreshBars(held(id).bars ?? [], page.bars), missed);
+    const fetchedAt = new Date().toISOString();
+    update(id, {
+      ...page,
+      bars,
+      fetchedAt,
+      current: true,
+      failure: undefined,
+      hasOlder: page.bars.length === FIRST_PAGE,
+    });
+    if (bars.length) void cacheChart(id, { bars, source: page.source, fetchedAt });
+  } catch (error) {
+    await cacheShown;
+    if (requests.includes(request)) update(id, { current: false, failure: explainFailure(error) });
+    requests = requests.filter((other) => other !== request);
+  }
+}
+
+export async function loadOlderCandles(ticker: string, interval: Interval): Promise<void> {
+  const id = chartId(ticker, interval);
+  const { bars, hasOlder } = held(id);
+  if (!bars || !hasOlder || loadingOlder.has(id)) return;
+  loadingOlder.add(id);
+  try {
+    // The oldest held candle is asked for again, to show that both pages are on one price basis.
+    const page = await api.getCandles({ ticker, interval, limit: OLDER_PAGE, before: bars[0].t + 1 });
+    const now = held(id).bars ?? [];
+    const joined = withFreshBars(page.bars, now);
+    update(id, { bars: joined, hasOlder: joined !== now && page.bars.length === OLDER_PAGE });
+  } catch (error) {
+    explainFailure(error);
+  } finally {
+    loadingOlder.delete(id);
+  }
+}
+
+/** Folds trades into the ticker's daily candle and, from that, into its week and month: one change, so one redraw. */
+export function foldTrades(ticker: string, ticks: Tick[]): void {
+  const dailyId = chartId(ticker, '1D');
+  for (const request of requests) if (request.id === dailyId) request.ticks = request.ticks.concat(ticks);
+  const { bars, current } = held(dailyId);
+  if (!bars || !current) return;
+  const daily = withTicks(bars, ticks);
+  const changes = INTERVALS.flatMap((interval) => {
+    const id = chartId(ticker, interval);
+    const chart = held(id);
+    return chart.bars
+      ? [[id, { ...chart, bars: interval === '1D' ? daily : withFormingPeriod(chart.bars, daily, interval) }]]
+      : [];
+  });
+  useCandleStore.setState(Object.fromEntries(changes));
+}

@@ -1,0 +1,89 @@
+import type { StreamStatus, Tick } from '@chart-analyzer/core/contract';
+import { api } from '@/services/api';
+import { checkBackend } from '@/services/connection';
+
+const SILENCE_MS = 60_000;
+const MAX_BACKOFF_MS = 30_000;
+
+export type FeedState = 'connecting' | 'waiting' | 'live' | 'stale' | 'closed' | 'none';
+
+export interface FeedListener {
+  onState(state: FeedState): void;
+  /** At most once a frame. */
+  onTrades(ticks: Tick[]): void;
+  /** Trades may have been missed, or the day's candle has been finished: time to fetch again. */
+  onGap(): void;
+}
+
+function stateOf({ market, feed }: StreamStatus): FeedState {
+  if (market === 'closed') return 'closed';
+  return ({ live: 'waiting', down: 'stale', none: 'none' } as const)[feed];
+}
+
+/** Keeps a ticker's stream open until the returned function is called. */
+export function followTrades(ticker: string, listener: FeedListener): () => void {
+  let state: FeedState = 'connecting';
+  let failures = 0;
+  let pending: Tick[] = [];
+  let frame: number | undefined;
+  /** Either the wait for a trade or the wait to reconnect; never both. */
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let close = () => {};
+
+  function become(next: FeedState) {
+    if (next !== state) listener.onState((state = next));
+  }
+
+  function after(delay: number, action: () => void) {
+    clearTimeout(timer);
+    timer = setTimeout(action, delay);
+  }
+
+  function flush() {
+    const ticks = pending;
+    pending = [];
+    frame = undefined;
+    listener.onTrades(ticks);
+    if (state === 'live') after(SILENCE_MS, reconnect);
+  }
+
+  function reconnect() {
+    close();
+    const noTradesDue = state === 'closed' || state === 'none';
+    if (!noTradesDue) become('stale');
+    after(noTradesDue ? MAX_BACKOFF_MS : Math.min(1000 * 2 ** failures++, MAX_BACKOFF_MS), connect);
+  }
+
+  function onStatus(status: StreamStatus) {
+    const next = stateOf(status);
+    if (state !== 'connecting' || next === 'waiting') listener.onGap();
+    become(next);
+    if (next === 'waiting') after(SILENCE_MS, reconnect);
+    else clearTimeout(timer);
+  }
+
+  function connect() {
+    after(SILENCE_MS, reconnect);
+    close = api.openStream(ticker, {
+      onEvent(event) {
+        if ('type' in event) return onStatus(event);
+        failures = 0;
+        become('live');
+        pending.push(event);
+        frame ??= requestAnimationFrame(flush);
+      },
+      onDrop() {
+        void checkBackend();
+        reconnect();
+      },
+    });
+  }
+
+  listener.onState(state);
+  connect();
+  return () => {
+    close();
+    clearTimeout(timer);
+    if (frame !== undefined) cancelAnimationFrame(frame);
+  };
+}

@@ -1,0 +1,29 @@
+import { toColumns } from '@chart-analyzer/core/candles';
+import type { Bar, IndicatorConfig, Interval, Reading, Snapshot } from '@chart-analyzer/core/contract';
+import { computeIndicators, findAlertEvents } from '@chart-analyzer/core/indicators';
+import type { PlotData, PriceMark } from '../plot/pane';
+
+export function plotOfBars(bars: readonly Bar[], interval: Interval, config: IndicatorConfig): PlotData {
+  const candles = toColumns(bars);
+  const series = computeIndicators(candles, config);
+  return { interval, candles, config, series, events: findAlertEvents(candles.t, series, config) };
+}
+
+/** Draws the stored indicator values, never recomputed ones. */
+export function plotOfSnapshot({ interval, candles, config, indicators }: Snapshot): PlotData {
+  const series = Object.fromEntries(
+    Object.entries(indicators).map(([name, values]) => [name, values.map((value) => value ?? NaN)]),
+  );
+  return { interval, candles, config, series, events: findAlertEvents(candles.t, series, config) };
+}
+
+/** `splitFactor` brings the reading's prices to the basis of today's candles. */
+export function marksOf(reading: Reading | undefined, splitFactor = 1): PriceMark[] {
+  if (!reading) return [];
+  const marks: PriceMark[] = [
+    { kind: 'target', price: reading.target },
+    { kind: 'invalidation', price: reading.invalidation },
+    ...reading.levels.map(({ price }): PriceMark => ({ kind: 'level', price })),
+  ];
+  return marks.map(({ kind, price }) => ({ kind, price: price / splitFactor }));
+}

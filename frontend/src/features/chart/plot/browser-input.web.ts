@@ -1,0 +1,52 @@
+import { cancelAnimation } from 'react-native-reanimated';
+import type * as Contract from './browser-input';
+import { cameraMoves } from './gestures';
+
+const WHEEL_REST_MS = 120;
+const ZOOM_PER_WHEEL_PIXEL = 0.0015;
+
+/** The wheel zooms or, turned sideways, pans; hovering shows the crosshair. */
+export const listenToBrowser: typeof Contract.listenToBrowser = (view, camera, width, total) => {
+  const element = view as unknown as HTMLElement;
+  const { slide, zoom } = cameraMoves(camera, width, total);
+  const listening = new AbortController();
+  const options = { signal: listening.signal, passive: false };
+  let rest: ReturnType<typeof setTimeout> | undefined;
+
+  function pointOf({ clientX, clientY }: MouseEvent) {
+    const { left, top } = element.getBoundingClientRect();
+    return { x: clientX - left, y: clientY - top };
+  }
+
+  function onWheel(event: WheelEvent) {
+    event.preventDefault();
+    cancelAnimation(camera.back);
+    camera.pointer.set(null);
+    // A trackpad's pinch arrives as small wheel steps with Ctrl held.
+    const strength = ZOOM_PER_WHEEL_PIXEL * (event.ctrlKey ? 6 : 1);
+    if (Math.abs(event.deltaX) > Math.abs(event.deltaY)) slide(-event.deltaX);
+    else zoom(Math.exp(-event.deltaY * strength), pointOf(event).x);
+    clearTimeout(rest);
+    rest = setTimeout(camera.anchorHere, WHEEL_REST_MS);
+  }
+
+  function onHover(event: PointerEvent) {
+    if (event.pointerType === 'mouse' && !event.buttons) camera.pointer.set(pointOf(event));
+  }
+
+  function onHoverEnd(event: PointerEvent) {
+    if (event.pointerType === 'mouse') camera.pointer.set(null);
+  }
+
+  // Otherwise the browser would take over a crosshair or pinch that moves up or down, and scroll the page.
+  function onTouchMove(event: TouchEvent) {
+    if (event.cancelable && (event.touches.length > 1 || camera.pointer.get())) event.preventDefault();
+  }
+
+  element.addEventListener('wheel', onWheel, options);
+  element.addEventListener('pointermove', onHover, options);
+  element.addEventListener('pointerdown', onHoverEnd, options);
+  element.addEventListener('pointerleave', onHoverEnd, options);
+  element.addEventListener('touchmove', onTouchMove, options);
+  return () => listening.abort();
+};

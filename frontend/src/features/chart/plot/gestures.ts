@@ -1,0 +1,77 @@
+import { Gesture } from 'react-native-gesture-handler';
+import { cancelAnimation, withDecay } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { Camera, Point } from './use-camera';
+import { clamp, furthestBack, zoomAbout } from './viewport';
+
+const LONG_PRESS_MS = 300;
+
+/** The two ways to move the camera, shared by fingers and the mouse. Distances are in points. */
+export function cameraMoves({ back, count }: Camera, width: number, total: number) {
+  return {
+    slide(distance: number) {
+      'worklet';
+      back.set(clamp(back.get() + (distance * count.get()) / width, 0, furthestBack(total, count.get())));
+    },
+    zoom(scale: number, focusX: number) {
+      'worklet';
+      const next = zoomAbout({ back: back.get(), count: count.get() }, scale, clamp(focusX / width, 0, 1), total);
+      count.set(next.count);
+      back.set(next.back);
+    },
+  };
+}
+
+export function chartGestures(camera: Camera, width: number, total: number) {
+  const { back, count, pointer, anchorHere } = camera;
+  const { slide, zoom } = cameraMoves(camera, width, total);
+  const settle = () => {
+    'worklet';
+    scheduleOnRN(anchorHere);
+  };
+  const point = ({ x, y }: Point) => {
+    'worklet';
+    pointer.set({ x, y });
+  };
+
+  // A drag that starts upright is left to the page, which scrolls.
+  const pan = Gesture.Pan()
+    .maxPointers(1)
+    .activeOffsetX([-6, 6])
+    .failOffsetY([-12, 12])
+    .onBegin(() => {
+      'worklet';
+      cancelAnimation(back);
+    })
+    .onChange(({ changeX }) => {
+      'worklet';
+      slide(changeX);
+    })
+    .onEnd(({ velocityX }, completed) => {
+      'worklet';
+      const velocity = completed ? (velocityX * count.get()) / width : 0;
+      const limit = furthestBack(total, count.get());
+      if (velocity && limit) back.set(withDecay({ velocity, clamp: [0, limit] }, settle));
+      else settle();
+    });
+
+  const pinch = Gesture.Pinch()
+    .onChange(({ scaleChange, focalX, numberOfPointers }) => {
+      'worklet';
+      // As a finger lifts, the focus jumps to the other one.
+      if (numberOfPointers === 2) zoom(scaleChange, focalX);
+    })
+    .onEnd(settle);
+
+  const crosshair = Gesture.Pan()
+    .maxPointers(1)
+    .activateAfterLongPress(LONG_PRESS_MS)
+    .onStart(point)
+    .onUpdate(point)
+    .onEnd(() => {
+      'worklet';
+      pointer.set(null);
+    });
+
+  return Gesture.Simultaneous(pinch, Gesture.Race(crosshair, pan));
+}

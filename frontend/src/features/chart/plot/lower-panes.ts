@@ -1,0 +1,124 @@
+import { formatPrice, formatVolume, PERIOD_NOUN, priceDecimals } from '@chart-analyzer/core/format';
+import type { AlertKind } from '@chart-analyzer/core/indicators';
+import { chartColor, color, tones } from '@/constants/tokens';
+import { legendEntry, type Pane, type PlotData } from './pane';
+import { lineShape, type Pen, type Shape } from './pen';
+import { decimalsOf, multiplesWithin, roundStep } from './ticks';
+
+const TICK_SPACING = 16;
+
+function barShapes(pen: Pen, values: ArrayLike<number>, rose: (index: number) => boolean): Shape[] {
+  const [rising, falling] = pen.strokes(undefined, values, rose);
+  return [
+    { id: 'risingBars', d: rising, stroke: `${color.rising}73`, strokeWidth: pen.bodyWidth },
+    { id: 'fallingBars', d: falling, stroke: `${color.falling}73`, strokeWidth: pen.bodyWidth },
+  ];
+}
+
+function eventShape(pen: Pen, { events }: PlotData, kind: AlertKind, values: ArrayLike<number>): Shape {
+  const fromBelow = kind === 'macd_bull_cross' || kind === 'rsi_oversold';
+  const indexes = events.filter((event) => event.kind === kind).map(({ index }) => index);
+  return {
+    id: kind,
+    d: pen.arrows(indexes, values, fromBelow ? 1 : -1),
+    fill: fromBelow ? color.rising : tones.falling.ink,
+  };
+}
+
+export function volumePane({ candles: { o, c, v }, series, config, interval }: PlotData): Pane {
+  const averages = [...new Set([config.volMaShort, config.volMaLong])].flatMap((period, slot) => {
+    const values = series[`volMa${period}`];
+    return values ? [{ period, values, ink: slot ? chartColor.slowLine : chartColor.fastLine }] : [];
+  });
+  return {
+    id: 'volume',
+    summary: `Volume, last ${formatVolume(v[v.length - 1])}`,
+    fits: [v, ...averages.map(({ values }) => values)],
+    scale: { always: [0], padBelow: 0, padAbove: 0.08 },
+    slack: 1,
+    format: formatVolume,
+    ticks(visible, drawn, height) {
+      const step = Math.max(1, roundStep(visible.high, height / TICK_SPACING));
+      return multiplesWithin({ ...drawn, low: step }, step).map((value) => ({ value, text: formatVolume(value) }));
+    },
+    tags: [],
+    shapes: (pen) => [
+      ...barShapes(pen, v, (i) => c[i] >= o[i]),
+      ...averages.map(({ period, values, ink }) => lineShape(`volMa${period}`, pen.line(values), ink, 1)),
+    ],
+    legend: (i) => [
+      [
+        ...legendEntry('Volume', v[i], color.muted, formatVolume),
+        ...averages.flatMap(({ period, values, ink }) =>
+          legendEntry(`${period}-${PERIOD_NOUN[interval]}`, values[i], ink, formatVolume),
+        ),
+      ],
+    ],
+  };
+}
+
+export function rsiPane(data: PlotData): Pane | undefined {
+  const { rsi } = data.series;
+  if (!rsi) return undefined;
+  const { rsiPeriod, rsiOverbought, rsiOversold } = data.config;
+  const format = (value: number) => value.toFixed(1);
+  return {
+    id: 'rsi',
+    summary: `RSI, last ${format(rsi[rsi.length - 1])}`,
+    fits: [],
+    scale: { always: [0, 100], padBelow: 0, padAbove: 0 },
+    slack: 0,
+    format,
+    ticks: () => [rsiOversold, rsiOverbought].map((value) => ({ value, text: String(value) })),
+    tags: [],
+    shapes: (pen) => [
+      { id: 'overboughtZone', d: pen.zone(rsiOverbought, 100), fill: `${color.falling}1F` },
+      { id: 'oversoldZone', d: pen.zone(0, rsiOversold), fill: `${color.rising}1F` },
+      lineShape('rsi', pen.line(rsi), chartColor.rsi),
+      eventShape(pen, data, 'rsi_overbought', rsi),
+      eventShape(pen, data, 'rsi_oversold', rsi),
+    ],
+    legend: (i) => [
+      [
+        ...legendEntry(`RSI ${rsiPeriod}:`, rsi[i], chartColor.rsi, format),
+        ...(rsi[i] > rsiOverbought ? [{ text: 'Overbought', ink: tones.falling.ink }] : []),
+        ...(rsi[i] < rsiOversold ? [{ text: 'Oversold', ink: color.rising }] : []),
+      ],
+    ],
+  };
+}
+
+export function macdPane(data: PlotData): Pane | undefined {
+  const { macd, macdSignal, macdHistogram } = data.series;
+  if (!macd) return undefined;
+  const { macdFast, macdSlow, macdSignal: signalPeriod } = data.config;
+  const lastClose = data.candles.c[macd.length - 1];
+  const format = (value: number) => formatPrice(value, priceDecimals(lastClose / 10));
+  return {
+    id: 'macd',
+    summary: `MACD, last ${format(macd[macd.length - 1])}`,
+    fits: macdSignal && macdHistogram ? [macd, macdSignal, macdHistogram] : [macd],
+    scale: { always: [0], padBelow: 0.16, padAbove: 0.16 },
+    slack: 1,
+    format,
+    ticks(visible, drawn, height) {
+      const step = roundStep(visible.high - visible.low, height / TICK_SPACING);
+      return multiplesWithin(drawn, step).map((value) => ({ value, text: formatPrice(value, decimalsOf(step)) }));
+    },
+    tags: [],
+    shapes: (pen) => [
+      ...(macdHistogram ? barShapes(pen, macdHistogram, (i) => macdHistogram[i] >= 0) : []),
+      lineShape('macd', pen.line(macd), chartColor.fastLine),
+      lineShape('macdSignal', macdSignal ? pen.line(macdSignal) : '', chartColor.slowLine),
+      eventShape(pen, data, 'macd_bull_cross', macd),
+      eventShape(pen, data, 'macd_bear_cross', macd),
+    ],
+    legend: (i) => [
+      [
+        ...legendEntry(`MACD ${macdFast}, ${macdSlow}:`, macd[i], chartColor.fastLine, format),
+        ...legendEntry(`Signal ${signalPeriod}:`, macdSignal?.[i], chartColor.slowLine, format),
+        ...legendEntry('Hist', macdHistogram?.[i], color.muted, format),
+      ],
+    ],
+  };
+}

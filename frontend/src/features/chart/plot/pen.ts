@@ -1,0 +1,105 @@
+import { PixelRatio } from 'react-native';
+
+/** Path coordinates are whole twelfths of a point: whole numbers print and parse several times faster. */
+export const UNITS_PER_POINT = 12;
+const MAX_BODY_WIDTH = 13;
+
+type Values = ArrayLike<number>;
+
+interface Sheet {
+  first: number;
+  last: number;
+  width: number;
+  /** Points per candle. */
+  slot: number;
+  x(index: number): number;
+  y(value: number): number;
+}
+
+/** Turns the candles from `first` to `last` into SVG path data. Widths are in path units. */
+export function createPen({ first, last, width, slot, x, y }: Sheet) {
+  const density = PixelRatio.get();
+  const pixel = UNITS_PER_POINT / density;
+  const wickPixels = Math.max(1, Math.floor(density * (slot < 3 ? 0.5 : 1)));
+  // A body differs from its wick by an even number of pixels, so that both are centred on whole pixels.
+  const roomForBody = Math.min(slot * 0.72, MAX_BODY_WIDTH) * density - wickPixels;
+  const bodyPixels = wickPixels + 2 * Math.max(0, Math.round(roomForBody / 2));
+
+  const xs: number[] = [];
+  for (let i = first; i <= last; i++) xs.push(Math.round((Math.round(x(i) * density) + (wickPixels % 2) / 2) * pixel));
+  const yUnits = (value: number) => Math.round(y(value) * UNITS_PER_POINT);
+  const right = Math.round(width * UNITS_PER_POINT);
+
+  function points(values: Values): number[] {
+    const pairs: number[] = [];
+    for (let i = first; i <= last; i++) if (!Number.isNaN(values[i])) pairs.push(xs[i - first], yUnits(values[i]));
+    return pairs;
+  }
+
+  return {
+    wickWidth: wickPixels * pixel,
+    bodyWidth: bodyPixels * pixel,
+
+    line(values: Values): string {
+      const pairs = points(values);
+      return pairs.length > 2 ? `M${pairs.join(' ')}` : '';
+    },
+
+    /** The area between two lines. */
+    band(upper: Values, lower: Values): string {
+      const pairs = points(upper);
+      const back = points(lower);
+      for (let i = back.length - 2; i >= 0; i -= 2) pairs.push(back[i], back[i + 1]);
+      return pairs.length > 4 ? `M${pairs.join(' ')}Z` : '';
+    },
+
+    /** One upright stroke a candle, from `from` (or zero) to `to`, parted into those that rose and those that fell. */
+    strokes(from: Values | undefined, to: Values, rose: (index: number) => boolean): [rising: string, falling: string] {
+      let rising = '';
+      let falling = '';
+      for (let i = first; i <= last; i++) {
+        if (Number.isNaN(to[i])) continue;
+        const start = yUnits(from ? from[i] : 0);
+        const length = yUnits(to[i]) - start;
+        const stroke = `M${xs[i - first]} ${start}v${Math.abs(length) < UNITS_PER_POINT ? -UNITS_PER_POINT : length}`;
+        if (rose(i)) rising += stroke;
+        else falling += stroke;
+      }
+      return [rising, falling];
+    },
+
+    /** Triangles that point at a line from below (1) or above (-1). */
+    arrows(indexes: number[], values: Values, side: 1 | -1): string {
+      const size = UNITS_PER_POINT * (slot < 3 ? 2.5 : 3.5);
+      return indexes
+        .filter((i) => i >= first && i <= last)
+        .map((i) => `M${xs[i - first]} ${yUnits(values[i]) + side * size}l${size} ${side * size * 1.6}h${-2 * size}z`)
+        .join('');
+    },
+
+    rules: (values: number[]) => values.map((value) => `M0 ${yUnits(value)}H${right}`).join(''),
+    zone: (low: number, high: number) => `M0 ${yUnits(low)}H${right}V${yUnits(high)}H0z`,
+    upright: (i: number, height: number) =>
+      i >= first && i <= last ? `M${xs[i - first]} 0v${height * UNITS_PER_POINT}` : '',
+  };
+}
+
+export type Pen = ReturnType<typeof createPen>;
+
+/** One SVG path, which may hold hundreds of candles. */
+export interface Shape {
+  id: string;
+  d: string;
+  stroke?: string;
+  strokeWidth?: number;
+  strokeDasharray?: number[];
+  fill?: string;
+}
+
+export function lineShape(id: string, d: string, stroke: string, points = 1.25): Shape {
+  return { id, d, stroke, strokeWidth: points * UNITS_PER_POINT };
+}
+
+export function dashedShape(id: string, d: string, stroke: string): Shape {
+  return { ...lineShape(id, d, stroke, 1), strokeDasharray: [4 * UNITS_PER_POINT, 3 * UNITS_PER_POINT] };
+}

@@ -1,0 +1,50 @@
+import type { Snapshot } from '@chart-analyzer/core/contract';
+import { countOf, formatPeriod } from '@chart-analyzer/core/format';
+import { describeSeries, GROUP_LABELS } from '@chart-analyzer/core/indicators';
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import { Glyph } from '@/components/ui/Glyph';
+import { Label } from '@/components/ui/Label';
+import { Fill, listRowStyle } from '@/components/ui/Layout';
+import { Tappable } from '@/components/ui/Tappable';
+import { color, space } from '@/constants/tokens';
+import { asThread, useThreads, type Thread } from './state/threads';
+
+function latestAnalyst(thread: Thread | undefined): string | undefined {
+  const turn = thread?.turnIds
+    .map((id) => thread.turns[id])
+    .findLast((each) => typeof each === 'object' && each.reply.context);
+  return typeof turn === 'object' ? turn.reply.context?.analyst : undefined;
+}
+
+/** What the analyst was given, always in view. It opens that chart at full size. */
+export function ContextBar({ id, snapshot }: { id: string; snapshot: Snapshot }) {
+  const { candles, indicators, config, interval } = snapshot;
+  const analyst = useThreads((threads) => latestAnalyst(asThread(threads[id])));
+  const groups = Object.keys(indicators).flatMap((name) => describeSeries(name, config, interval)?.group ?? []);
+  const included = [...new Set(groups)].map((group) => GROUP_LABELS[group]).join(', ') || 'No indicators';
+  const period = `${countOf(candles.t.length, 'candle')} to ${formatPeriod(candles.t[candles.t.length - 1], interval)}`;
+  return (
+    <Tappable
+      testID="context-bar"
+      accessibilityHint="Opens the chart as analysed"
+      onPress={() => router.push(`/snapshot/${id}`)}
+      style={[listRowStyle, styles.bar]}
+    >
+      <Fill>
+        <Label variant="caption" tone="ai" maxFontSizeMultiplier={1.3}>
+          {analyst ? `${period} · ${analyst}` : period}
+        </Label>
+        <Label variant="small" tone="muted" maxFontSizeMultiplier={1.3} style={styles.indicators}>
+          {included}
+        </Label>
+      </Fill>
+      <Glyph name="expand" color={color.muted} size={16} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { minHeight: 48, marginHorizontal: space.lg, marginBottom: space.sm, paddingVertical: 6, gap: space.sm },
+  indicators: { fontSize: 11, lineHeight: 16 },
+});

@@ -1,0 +1,87 @@
+import type { Reading, Since } from '@chart-analyzer/core/contract';
+import { formatMove } from '@chart-analyzer/core/format';
+import { describeSince } from '@chart-analyzer/core/since';
+import { router } from 'expo-router';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Action } from '@/components/ui/Action';
+import { Label } from '@/components/ui/Label';
+import { Panel, Row } from '@/components/ui/Layout';
+import { localMoment } from '@/components/ui/local-time';
+import { Pill } from '@/components/ui/Pill';
+import { space, toneOfMove } from '@/constants/tokens';
+import type { ChartCandles } from '@/features/chart/data/candle-store';
+import { useOnline } from '@/services/connection';
+import type { Basis } from '@/storage/conversation-records';
+import { startAnalysis } from './state/start-analysis';
+import { useSince } from './use-since';
+
+function Outcomes({ since }: { since: Since }) {
+  return (
+    <>
+      <Pill text={formatMove(since.change)} tone={toneOfMove(since.change)} />
+      {since.targetReachedAt !== null && <Pill text="Target reached" tone="rising" />}
+      {since.invalidatedAt !== null && <Pill text="Invalidated" tone="caution" />}
+      {since.horizonPassed && <Pill text="Horizon passed" />}
+    </>
+  );
+}
+
+function whyUnknown({ bars, failure }: ChartCandles, ticker: string): string {
+  if (bars?.length)
+    return `The prices held for ${ticker} do not join up with this analysis, so they cannot be compared.`;
+  if (bars) return `The server has no prices for ${ticker} now.`;
+  return failure ? `No newer prices are saved on this device. ${failure}` : 'Loading the latest prices…';
+}
+
+/** What the price has done since the analysis, apart from the frozen chart. */
+export function SinceCard({ basis: { snapshot, template }, reading }: { basis: Basis; reading: Reading }) {
+  const { chart, since } = useSince(snapshot, reading);
+  const online = useOnline();
+  const starting = useRef(false);
+  const { bars, current, fetchedAt, staleSince } = chart;
+  const savedAt = current ? staleSince : fetchedAt;
+  const moved = since !== null && (since.candles > 0 || since.change !== 0);
+  const sentences = since ? describeSince(since, snapshot, reading) : [whyUnknown(chart, snapshot.ticker)];
+
+  async function analyseAfresh() {
+    if (!bars || starting.current) return;
+    starting.current = true;
+    const { ticker, name, interval, config } = snapshot;
+    const id = await startAnalysis({ ticker, name, interval, config, bars }, template);
+    starting.current = false;
+    if (id) router.push(`/chat/${id}`);
+  }
+
+  return (
+    <Panel testID="since-card" style={styles.card}>
+      <Row wrap gap={6}>
+        <Label variant="overline" tone="action" role="heading" style={styles.title}>
+          Since then
+        </Label>
+        {moved && <Outcomes since={since} />}
+      </Row>
+      <View>
+        <Label>{sentences[0]}</Label>
+        {moved && <Label tone="muted">{sentences.slice(1).join(' ')}</Label>}
+      </View>
+      {savedAt && (
+        <Label variant="small" tone="caution">
+          From prices saved {localMoment(savedAt)}.
+        </Label>
+      )}
+      <Action
+        label="Run a fresh analysis"
+        icon="sparkle"
+        tone="ai"
+        disabled={!online || !current || !bars?.length}
+        onPress={analyseAfresh}
+      />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, padding: space.md },
+  title: { marginRight: 'auto' },
+});

@@ -1,0 +1,67 @@
+import type { Reading } from '@chart-analyzer/core/contract';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Label } from '@/components/ui/Label';
+import { FailurePanel } from '@/components/ui/Placeholders';
+import { color, outlined, radius, space } from '@/constants/tokens';
+import type { Basis } from '@/storage/conversation-records';
+import { ReadingCard } from './ReadingCard';
+import { ReplyView } from './ReplyView';
+import { retry } from './state/replies';
+import { asThread, useThreads } from './state/threads';
+
+interface Props {
+  conversationId: string;
+  id: string;
+  basis?: Basis;
+  reading?: Reading;
+}
+
+/** Each turn listens to its own record, so that a streamed chunk redraws no other. */
+export const TurnView = memo(function TurnView({ conversationId, id, basis, reading }: Props) {
+  const turn = useThreads((threads) => asThread(threads[conversationId])?.turns[id]);
+  if (!turn) return null;
+  if (turn === 'unreadable') {
+    return (
+      <FailurePanel
+        title="This message cannot be read"
+        detail="It was left as it is, and the analyst will not see it."
+      />
+    );
+  }
+  const first = turn.sequence === 0;
+  return (
+    <View style={styles.turn}>
+      {!(first && basis?.template.builtIn) && (
+        <View testID="question" style={styles.question}>
+          <Label variant="overline" tone="muted">
+            You
+          </Label>
+          <Label selectable style={styles.bubble}>
+            {turn.question.content}
+          </Label>
+        </View>
+      )}
+      <ReplyView
+        reply={turn.reply}
+        candlesInSnapshot={basis?.snapshot.candles.t.length ?? 0}
+        onRetry={() => retry(conversationId, id)}
+      >
+        {first && basis && reading && <ReadingCard reading={reading} snapshot={basis.snapshot} />}
+      </ReplyView>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  turn: { gap: space.lg },
+  question: { alignItems: 'flex-end', gap: space.xs },
+  bubble: {
+    ...outlined,
+    maxWidth: '88%',
+    paddingHorizontal: space.md,
+    paddingVertical: 10,
+    borderColor: color.ai,
+    borderRadius: radius.card,
+  },
+});

@@ -1,0 +1,31 @@
+import { trySaving } from '@/services/notices';
+import { conversationRecords } from '@/storage/conversation-records';
+import { removeConversations } from '@/storage/conversations';
+import { stopReply } from './replies';
+import { syncSummaries } from './summaries';
+import { useThreads } from './threads';
+
+/** Stops and forgets every open conversation whose record is gone. */
+export async function forgetDeleted(): Promise<void> {
+  for (const id of Object.keys(useThreads.getState())) {
+    if (await conversationRecords.has(id)) continue;
+    stopReply(id);
+    useThreads.setState({ [id]: 'deleted' });
+  }
+  await syncSummaries();
+}
+
+async function afterRemoving(removal: Promise<void>): Promise<boolean> {
+  const removed = await trySaving('The deletion', removal);
+  await forgetDeleted();
+  return removed;
+}
+
+export function deleteConversation(id: string): Promise<boolean> {
+  return afterRemoving(removeConversations([id]));
+}
+
+/** Unreadable conversations go too. */
+export function clearHistory(): Promise<boolean> {
+  return afterRemoving(conversationRecords.ids().then(removeConversations));
+}

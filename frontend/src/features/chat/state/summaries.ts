@@ -1,0 +1,45 @@
+import { create } from 'zustand';
+import { conversationRecords, type Conversation } from '@/storage/conversation-records';
+
+/** What History lists. Loading it reads no snapshot and no message. */
+export const useSummaries = create(() => ({
+  conversations: new Map<string, Conversation>(),
+  unreadable: 0,
+  state: 'loading' as 'loading' | 'ready' | 'failed',
+}));
+
+/** Reads those that are not held yet, or `changedId` again, and forgets those that are gone. */
+export async function syncSummaries(changedId?: string): Promise<void> {
+  try {
+    const held = () => useSummaries.getState().conversations;
+    const wanted = (await conversationRecords.ids()).filter((id) => id === changedId || !held().has(id));
+    const { records, unreadable } = await conversationRecords.readMany(wanted);
+    const conversations = new Map<string, Conversation>();
+    for (const id of await conversationRecords.ids()) {
+      const conversation = id === changedId ? records.get(id) : (held().get(id) ?? records.get(id));
+      if (conversation) conversations.set(id, conversation);
+    }
+    useSummaries.setState({ conversations, unreadable: unreadable.length, state: 'ready' });
+  } catch {
+    useSummaries.setState({ state: 'failed' });
+  }
+}
+
+export function showSummary(conversation: Conversation): void {
+  useSummaries.setState(({ conversations }) => ({
+    conversations: new Map(conversations).set(conversation.id, conversation),
+  }));
+}
+
+/** Moves a conversation to the top of History. The turns are the truth, so a failure here loses nothing. */
+export async function noteActivity(id: string, change: Partial<Conversation>): Promise<void> {
+  try {
+    const stored = await conversationRecords.read(id);
+    if (!stored) return;
+    const conversation = { ...stored, ...change, updatedAt: new Date().toISOString() };
+    await conversationRecords.write(id, conversation, conversationRecords.keyOf(id));
+    if (await conversationRecords.has(id)) showSummary(conversation);
+  } catch {
+    // The next turn brings the summary up to date.
+  }
+}

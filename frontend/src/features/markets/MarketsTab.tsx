@@ -1,0 +1,69 @@
+import { EXCHANGES, type Exchange } from '@chart-analyzer/core/contract';
+import { FlashList } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Action } from '@/components/ui/Action';
+import { Choice } from '@/components/ui/Choice';
+import { Page, pageContent } from '@/components/ui/Page';
+import { FailurePanel, LoadingBlock, NothingHere } from '@/components/ui/Placeholders';
+import { SearchBox } from '@/components/ui/SearchBox';
+import { space } from '@/constants/tokens';
+import { useOnline } from '@/services/connection';
+import { refreshListings, useDirectories } from './listing-store';
+import { ListingRow } from './ListingRow';
+import { searchListings } from './search-listings';
+
+const NO_ANCHORING = { disabled: true };
+
+export function MarketsTab() {
+  const [exchange, setExchange] = useState<Exchange>('NASDAQ');
+  const [query, setQuery] = useState('');
+  const { listings, failure } = useDirectories((directories) => directories[exchange]);
+  const online = useOnline();
+  const focused = useIsFocused();
+  const matches = useMemo(() => searchListings(listings ?? [], query), [listings, query]);
+  const other = exchange === EXCHANGES[0] ? EXCHANGES[1] : EXCHANGES[0];
+
+  useEffect(() => {
+    void refreshListings(exchange);
+  }, [exchange, online]);
+
+  const placeholder = listings ? (
+    <NothingHere
+      icon="search"
+      title={`No match on ${exchange}`}
+      detail="Try the start of a ticker, or a word from the company's name."
+    >
+      <Action label={`Search ${other}`} onPress={() => setExchange(other)} />
+    </NothingHere>
+  ) : failure ? (
+    <FailurePanel title="The symbols could not be loaded" detail={failure} onRetry={() => refreshListings(exchange)} />
+  ) : (
+    <LoadingBlock label="Loading symbols" height={180} />
+  );
+
+  return (
+    <Page tab title="Markets">
+      <View style={[pageContent, styles.controls]}>
+        <Choice label="Exchange" options={EXCHANGES} value={exchange} onChange={setExchange} />
+        <SearchBox label="Search ticker or name" onSearch={setQuery} />
+      </View>
+      {matches.length ? (
+        <FlashList
+          key={`${exchange} ${query}`}
+          data={matches}
+          extraData={focused}
+          keyExtractor={({ ticker }) => ticker}
+          renderItem={({ item }) => <ListingRow listing={item} live={focused} />}
+          maintainVisibleContentPosition={NO_ANCHORING}
+          keyboardShouldPersistTaps="handled"
+        />
+      ) : (
+        <View style={pageContent}>{placeholder}</View>
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ controls: { gap: space.sm, paddingBottom: space.md } });

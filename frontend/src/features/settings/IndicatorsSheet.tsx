@@ -1,0 +1,99 @@
+import type { IndicatorConfig } from '@chart-analyzer/core/contract';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Action } from '@/components/ui/Action';
+import { Field } from '@/components/ui/Field';
+import { Label } from '@/components/ui/Label';
+import { Panel, Row } from '@/components/ui/Layout';
+import { Sheet, SheetInput } from '@/components/ui/Sheet';
+import { Toggle } from '@/components/ui/Toggle';
+import { space } from '@/constants/tokens';
+import { AVERAGE_SLOTS, DECIMAL_FIELDS, formOf, readForm, SECTIONS } from './indicator-form';
+import { GLOBAL_CONFIG, saveIndicatorConfig, useIndicatorConfig, useSettings } from './settings-store';
+
+/** Edits one ticker's own indicators or, with no ticker, the defaults. */
+export function IndicatorsSheet({ ticker, onClose }: { ticker?: string; onClose(): void }) {
+  const id = ticker ?? GLOBAL_CONFIG;
+  const saved = useIndicatorConfig(id);
+  const customised = useSettings(({ configs }) => configs.has(id));
+  const [form, setForm] = useState(() => formOf(saved));
+  const { config, errors } = readForm(form);
+  const edited = JSON.stringify(form) !== JSON.stringify(formOf(saved));
+
+  async function save(next?: IndicatorConfig) {
+    if (await saveIndicatorConfig(id, next)) onClose();
+  }
+
+  const toggle = (path: string, label: string) => (
+    <Toggle
+      role="switch"
+      label={label}
+      checked={form[path] === true}
+      onChange={(checked) => setForm({ ...form, [path]: checked })}
+    />
+  );
+  const field = (path: string, label: string) => (
+    <Field
+      key={path}
+      as={SheetInput}
+      label={label}
+      value={String(form[path])}
+      error={errors[path]}
+      onChangeText={(text) => setForm({ ...form, [path]: text })}
+      inputMode={DECIMAL_FIELDS.includes(path) ? 'decimal' : 'numeric'}
+      selectTextOnFocus
+      frameStyle={styles.field}
+    />
+  );
+
+  return (
+    <Sheet
+      title={ticker ? 'Indicators' : 'Defaults'}
+      height="88%"
+      guarded={edited}
+      onClose={onClose}
+      action={
+        <Action
+          label="Save"
+          look="filled"
+          disabled={!config}
+          onPress={() => (edited ? save(config) : onClose())}
+          style={styles.save}
+        />
+      }
+    >
+      <Label variant="small" tone="muted">
+        {ticker
+          ? `These apply to ${ticker} only. The defaults for every chart are in Settings.`
+          : 'These apply to every chart that has no indicators of its own.'}
+      </Label>
+      {customised && (
+        <Action label={ticker ? 'Use the defaults' : 'Restore the standard values'} onPress={() => save()} />
+      )}
+      <Panel style={styles.section}>
+        <Row wrap gap={space.md} style={styles.fields}>
+          {AVERAGE_SLOTS.map((slot) => (
+            <View key={slot} style={styles.average}>
+              {toggle(`smaEnabled.${slot}`, `SMA ${slot + 1}`)}
+              <Row>{field(`smaPeriods.${slot}`, `SMA ${slot + 1} period`)}</Row>
+            </View>
+          ))}
+        </Row>
+      </Panel>
+      {SECTIONS.map(({ title, toggle: togglePath, fields }) => (
+        <Panel key={title} style={styles.section}>
+          {toggle(togglePath, title)}
+          <Row style={styles.fields}>{fields.map(([path, label]) => field(path, label))}</Row>
+        </Panel>
+      ))}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  save: { minWidth: 72 },
+  section: { gap: 0, paddingHorizontal: space.md, paddingTop: space.xs, paddingBottom: space.md },
+  fields: { alignItems: 'flex-start', rowGap: 0 },
+  field: { flex: 1, minWidth: 0 },
+  average: { flexGrow: 1, flexBasis: '40%' },
+});

@@ -1,0 +1,102 @@
+import { INTERVALS } from '@chart-analyzer/core/contract';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Action } from '@/components/ui/Action';
+import { Choice } from '@/components/ui/Choice';
+import { askToConfirm } from '@/components/ui/Confirmation';
+import { Glyph } from '@/components/ui/Glyph';
+import { Label } from '@/components/ui/Label';
+import { Fill, listRowStyle, Panel } from '@/components/ui/Layout';
+import { Page, pageContent } from '@/components/ui/Page';
+import { Tappable } from '@/components/ui/Tappable';
+import { color } from '@/constants/tokens';
+import { clearHistory } from '@/features/chat/state/deletion';
+import { checkBackend, useConnection } from '@/services/connection';
+import { showNotice } from '@/services/notices';
+import { IndicatorsSheet } from './IndicatorsSheet';
+import { chooseDefaultInterval, useSettings } from './settings-store';
+import { describeAnalyst, describePrices } from './source-words';
+
+const DOWNLOAD_POLL_MS = 1500;
+
+function Fact({ title, detail }: { title: string; detail: string }) {
+  return (
+    <View>
+      <Label variant="strong">{title}</Label>
+      <Label variant="small" tone="muted">
+        {detail}
+      </Label>
+    </View>
+  );
+}
+
+async function confirmClearing() {
+  const question = {
+    title: 'Clear history?',
+    detail: 'Every conversation on this device will be deleted. This cannot be undone.',
+    verb: 'Delete all',
+  };
+  if ((await askToConfirm(question)) && (await clearHistory())) showNotice('History cleared');
+}
+
+export function SettingsTab() {
+  const defaultInterval = useSettings(({ preferences }) => preferences.defaultInterval);
+  const { status } = useConnection();
+  const [editing, setEditing] = useState(false);
+  const downloading = status?.analyst.download?.failed === false;
+
+  useFocusEffect(
+    useCallback(() => {
+      void checkBackend();
+      const poll = downloading ? setInterval(checkBackend, DOWNLOAD_POLL_MS) : undefined;
+      return () => clearInterval(poll);
+    }, [downloading]),
+  );
+
+  return (
+    <Page tab title="Settings">
+      <ScrollView contentContainerStyle={pageContent}>
+        <Panel title="Charts">
+          <Fact title="Default interval" detail="What a chart shows when it opens" />
+          <Choice
+            label="Default interval"
+            options={INTERVALS}
+            value={defaultInterval}
+            onChange={chooseDefaultInterval}
+          />
+          <Tappable onPress={() => setEditing(true)} style={listRowStyle}>
+            <Fill>
+              <Fact title="Default indicators" detail="Which are shown, and their parameters" />
+            </Fill>
+            <Glyph name="chevronRight" color={color.muted} />
+          </Tappable>
+        </Panel>
+        <Panel title="In use">
+          {status ? (
+            <>
+              <Fact title={`Analyst: ${status.analyst.name}`} detail={describeAnalyst(status.analyst)} />
+              <Fact title="Prices" detail={describePrices(status.prices)} />
+            </>
+          ) : (
+            <Fact title="Analyst and prices" detail="Shown once the server answers." />
+          )}
+        </Panel>
+        <Panel title="Your data">
+          <Fact
+            title="What is sent"
+            detail="The server gets a random install ID and the tickers you open; for an analysis it also gets the chart and the conversation, which it passes to its analyst and does not keep."
+          />
+          <Action label="Clear history" icon="trash" tone="falling" onPress={confirmClearing} />
+        </Panel>
+        <Panel>
+          <Fact
+            title="Not financial advice"
+            detail="Analyses are informational. They read past prices only, can be wrong, and are not financial advice."
+          />
+        </Panel>
+      </ScrollView>
+      {editing && <IndicatorsSheet onClose={() => setEditing(false)} />}
+    </Page>
+  );
+}

@@ -1,0 +1,25 @@
+import type { AnalystStatus, PricesStatus } from '@chart-analyzer/core/contract';
+import { countOf, formatChance } from '@chart-analyzer/core/format';
+
+export function describeAnalyst({ kind, download }: AnalystStatus): string {
+  const inUse = {
+    'built-in': 'Writes from the chart by fixed rules. It is not a language model.',
+    server: 'A language model on the model server that the operator has set.',
+    local: "A language model that runs on the server's own machine.",
+  }[kind];
+  if (!download) return inUse;
+  if (download.failed) return `${inUse} The download of ${download.model} failed; restarting the server tries again.`;
+  const gigabytes = (download.totalBytes / 1e9).toFixed(1);
+  return `${inUse} Downloading ${download.model}: ${formatChance(download.receivedBytes / (download.totalBytes || 1))} of ${gigabytes} GB.`;
+}
+
+export function describePrices({ sample, imported, url, feed }: PricesStatus): string {
+  return [
+    url && "Fetched from the operator's price URL.",
+    imported > 0 && `Imported history for ${countOf(imported, 'stock')}.`,
+    sample > 0 && `Real but old sample history for ${countOf(sample, 'stock')}.`,
+    feed ? "Live trades come from the operator's feed." : 'No live feed, apart from the simulated DEMO.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
