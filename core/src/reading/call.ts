@@ -7,6 +7,7 @@ import { movesTo, priceAt } from './odds.ts';
 const NEAREST = 0.35;
 const FARTHEST = 1.2;
 const WITHOUT_LEVEL = 0.7;
+const LEAST_REWARD = 0.85;
 export const FEWEST_CANDLES_TO_ACT = 30;
 
 type Call = Pick<Reading, 'direction' | 'trend' | 'target' | 'invalidation'>;
@@ -33,7 +34,7 @@ export function reasonToHold(chart: Chart, call: Call): string | undefined {
   if (call.trend === 'sideways') return 'there is no clear trend to follow';
   if (call.trend !== call.direction) return 'the call goes against the trend';
   if (rsiZone(chart) === side) return `RSI is already ${bySide(side, 'overbought', 'oversold')}`;
-  if (Math.abs(movesTo(chart, call.target) / movesTo(chart, call.invalidation)) < 0.9) {
+  if (rewardToRisk(chart, call) < LEAST_REWARD) {
     return 'the target offers less than the invalidation level puts at risk';
   }
 }

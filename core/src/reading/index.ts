@@ -1,5 +1,5 @@
 export { reasonToHold, rewardToRisk } from './call.ts';
-export { joinWords, openChart, type Chart } from './chart.ts';
+export { bySide, joinWords, openChart, type Chart } from './chart.ts';
 export { describeDivergence } from './divergences.ts';
 export { INDICATOR_NOTES } from './notes/index.ts';
 export { touchChance } from './odds.ts';

@@ -20,7 +20,11 @@ export function trendNote(chart: Chart): Note & { trend: Reading['trend'] } {
   const move = `${formatMove(chart.close / closes[0] - 1, 1)} over the last ${formatSpan(span, chart.interval)}`;
   if (Math.abs(pace) < SLOWEST_TREND) {
     const range = `${formatDollars(Math.min(...closes))} and ${formatDollars(Math.max(...closes))}`;
-    return { trend: 'sideways', weight: 0, text: `There is no clear trend: ${move}, with closes between ${range}.` };
+    return {
+      trend: 'sideways',
+      weight: 0,
+      text: `The recent trend is sideways: ${move}, with closes between ${range}.`,
+    };
   }
   if (side * (chart.close - mean) <= 0) {
     const turn = bySide(side, 'fallen back from its highs', 'recovered from its lows');

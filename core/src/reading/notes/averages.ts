@@ -67,7 +67,7 @@ export function volumeNotes(chart: Chart): Note[] {
   const [short, long] = averagesOf(chart, 'volume');
   if (!short) return [];
   const average = `The ${short.span} average volume (${formatVolume(short.value)})`;
-  if (!long?.value) return [{ weight: 0, text: `${average} has no longer average to be compared with.` }];
+  if (!long?.value) return [{ weight: 0, text: `The ${short.span} average volume is ${formatVolume(short.value)}.` }];
   const excess = Math.round(100 * (short.value / long.value - 1));
   const usual = `the ${long.span} (${formatVolume(long.value)})`;
   if (Math.abs(excess) < 15) return [{ weight: 0, text: `${average} is close to ${usual}: trading is about normal.` }];

@@ -45,7 +45,7 @@ export function macdNotes(chart: Chart): Note[] {
   const notes: Note[] = [];
   if (histogram && signal !== undefined) {
     const alert = lastAlert(chart, 'macd');
-    const text = `MACD (${formatPrice(line)}) is ${bySide(histogram, 'above', 'below')} its signal line (${formatPrice(signal)})${alert ? `, after crossing ${chart.when(alert.index)}` : ''}: momentum is ${bySide(histogram, 'improving', 'weakening')}.`;
+    const text = `MACD (${formatPrice(line)}) is ${bySide(histogram, 'above', 'below')} its signal line (${formatPrice(signal)})${alert ? `, after crossing ${chart.when(alert.index)}` : ''}: momentum points ${bySide(histogram, 'up', 'down')}.`;
     notes.push({ weight: 0.8 * Math.sign(histogram), text });
   }
   const text = `MACD is ${bySide(line, 'above', 'below')} zero, so recent prices are ${bySide(line, 'higher', 'lower')} than older ones.`;

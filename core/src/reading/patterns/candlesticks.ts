@@ -34,7 +34,7 @@ const RULES: Rule[] = [
       Math.max(star.open, star.close) < first.close - 0.2 * first.body &&
       third.body > 0 &&
       third.close > first.close - first.body / 2,
-    story: 'a long candle, a pause and a strong candle the other way',
+    story: 'price paused and then turned sharply',
   },
   {
     names: ['Bullish engulfing', 'Bearish engulfing'],
@@ -73,7 +73,7 @@ function turnEndingAt(chart: Chart, end: number): ChartPattern | undefined {
       from: chart.t[start],
       to: chart.t[end],
       confirmed: finished.some((close) => side * (close - chart.c[end]) > 0),
-      detail: `After a ${bySide(side, 'fall', 'rise')}, ${story} at ${formatDollars(side * tip)}, ${chart.when(end)}.`,
+      detail: `After a ${bySide(side, 'fall', 'rise')} to ${formatDollars(side * tip)}, ${story} ${chart.when(end)}.`,
     };
   }
 }

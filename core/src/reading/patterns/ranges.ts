@@ -19,8 +19,7 @@ export function triangle(chart: Chart, swings: Swing[]): ChartPattern | undefine
   if (widens || top - bottom > 0.7 * height || chart.last - end > OLDEST_TRIANGLE) return;
 
   const lean = Number(peaks[0] - top < FLAT * height) - Number(bottom - troughs[0] < FLAT * height);
-  const broke =
-    Number(chart.close > Math.max(...peaks.slice(-2))) - Number(chart.close < Math.min(...troughs.slice(-2)));
+  const broke = Number(chart.close > top) - Number(chart.close < bottom);
   const outcome = broke ? `price has broken out ${bySide(broke, 'upwards', 'downwards')}` : 'it has not broken out yet';
   return {
     name: `${lean ? bySide(lean, 'Ascending', 'Descending') : 'Symmetrical'} triangle`,

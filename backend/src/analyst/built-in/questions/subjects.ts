@@ -1,0 +1,177 @@
+import type { IndicatorGroup } from '@chart-analyzer/core/contract';
+import { GROUP_LABELS } from '@chart-analyzer/core/indicators';
+import type { Blocks, Desk } from '../desk.ts';
+import * as call from '../prose/call.ts';
+import { divergences, lastPrice, levels, patterns, trend, volatility } from '../prose/chart.ts';
+import { sinceThen, stretch } from '../prose/history.ts';
+import { allIndicators, askedIndicator } from '../prose/indicators.ts';
+import { quickOutlook } from '../templates.ts';
+
+export interface Subject {
+  title: string;
+  words: RegExp;
+  answer(desk: Desk, question: string): Blocks;
+  /** Set where a date in the question is answered better by that date's candle. */
+  yieldsToDate?: true;
+}
+
+const anyOf = (alternatives: string) => new RegExp(String.raw`\b(?:${alternatives.replace(/\n\s*/g, '|')})\b`, 'gi');
+
+function indicator(group: IndicatorGroup, words: string): Subject {
+  const answer = (desk: Desk, question: string) => askedIndicator(desk, group, question);
+  return { title: GROUP_LABELS[group], words: anyOf(words), answer, yieldsToDate: true };
+}
+
+const MARKER = String.raw`(?:the |your |that |its |our )?(?:price )?(?:target|invalidation(?: level)?|goal|stop)`;
+const TOUCHED = String.raw`(?:hit|reach(?:ed)?|touch(?:ed)?|met|meet|triggered|breached|achieved?|(?:get|got|make it|made it) to)`;
+
+export const SINCE: Subject = {
+  title: 'Since the analysis',
+  words:
+    anyOf(String.raw`(?:did|has|have|had|was|were|whether|if)\b.{0,30}?(?:${TOUCHED} ${MARKER}|${MARKER} (?:\w+ ){0,2}${TOUCHED})(?: or ${MARKER})?
+    ^${MARKER} ${TOUCHED}|(?:did|has)\b.{0,20}(?:get|got|make it|made it) there|(?:was|been|got|get|we) (?:\w+ ){0,2}(?:invalidated|stopped out)
+    (?:\w+ ){0,3}since(?: then| (?:the|your|that) \w+)?|afterwards?|after that|in the meantime|what(?:'s| has)? (?:happened|changed)|what's new|updates?|catch me up
+    (?:were|was) (?:you|it|(?:the|your|that) \w+) (?:right|wrong|correct|accurate)|(?:\w+ ){0,2}(?:play|pan|work|turn)(?:ed|ing)? out|(?:\w+ ){0,2}(?:come|came) true|(?:did|has) (?:it|the call) work(?:ed)?
+    how (?:did|has|is) (?:it|that|(?:the|your) \w+) (?:do|done|go|gone|doing|going|perform\w*|fare\w*|held up|hold up|age\w*)|still (?:valid|stand|hold|apply|good|live|on track)\w*
+    (?:price|trading|is it|it at|are we|stock) (?:at )?(?:right )?(?:now|today)|(?:current|latest|today's) price|horizon (?:passed|over|ended)|expired`),
+  answer: sinceThen,
+  yieldsToDate: true,
+};
+
+/** Tried in order. Each takes its words out of the question, so "signal line" is not also the buy or sell signal. */
+export const SUBJECTS: Subject[] = [
+  SINCE,
+  {
+    title: 'What would change the view',
+    words:
+      anyOf(String.raw`(?:change|alter|flip|reverse|overturn|break|kill|negate|cancel)\w* (?:\w+ ){0,2}(?:view|mind|call|outlook|opinion|thesis|forecast|prediction|signal|analysis|setup|idea)
+      invalidat\w+(?: level)?|overturn\w*|(?:prove\w*|be|are|you're|is|it's) (?:\w+ ){0,2}wrong|(?:turn|make) you (?:\w+ )?(?:bullish|bearish)|reconsider|watch(?: out)? for|keep an eye|should i watch`),
+    answer: call.whatWouldChange,
+  },
+  {
+    title: 'Entry, stop and target',
+    words: anyOf(
+      String.raw`stop(?:[ -]?loss)?(?: level)?|entry|enter|exit|take profits?|risk\W+(?:to\W+)?reward|reward\W+(?:to\W+)?risk|trad(?:e|ing) (?:plan|idea|setup)|swing trade`,
+    ),
+    answer: call.tradeLevels,
+  },
+  {
+    title: 'Highs and lows',
+    words: anyOf(
+      String.raw`(?:highest|lowest|biggest|largest|heaviest|busiest|best|worst) (?:\w+ )?(?:price|close|point|volume|day|week|month|move|drop|gain|candle|high|low)|highest|lowest|the (?:high|low|peak)|performance|performed|return`,
+    ),
+    answer: ({ snapshot }) => stretch(snapshot),
+    yieldsToDate: true,
+  },
+  { title: 'Divergences', words: anyOf(String.raw`(?:(?:rsi|macd|bullish|bearish) )*diverg\w+`), answer: divergences },
+  indicator(
+    'sma',
+    String.raw`(?:golden|death) cross|moving averages?|[sd]?mas?\d*|\d+[ -]?(?:day|week|month|period) (?:average|line)|the (?:20|50|100|200)[ -]?(?:day|week)|the averages`,
+  ),
+  indicator('macd', String.raw`macd(?: signal)?|signal line|histogram|crossovers?|momentum`),
+  indicator('rsi', String.raw`rsi|relative strength|over-?(?:bought|sold|extended|heated)|stretched|momentum`),
+  indicator('bollinger', String.raw`boll?inger|bands?|bb|squeeze`),
+  indicator('volume', String.raw`volumes?|liquidity|turnover`),
+  {
+    title: 'Chart patterns',
+    words: anyOf(
+      String.raw`patterns?|formations?|double[ -](?:top|bottom)s?|shoulders|triangles?|neckline|(?:range )?break(?:ing)? ?(?:out|down)s?|candlesticks?|doji|hammer|engulfing|(?:shooting|morning|evening) star|reversals?`,
+    ),
+    answer: patterns,
+  },
+  {
+    title: 'Confidence',
+    words: anyOf(
+      String.raw`confiden\w+(?: level)?|sure|certain|odds|chances?|probab\w+|(?:how )likely|likelihood|reliable|accura\w+|trust|track record|why (?:only |just )?\d+(?=%)`,
+    ),
+    answer: call.confidence,
+  },
+  {
+    title: 'Support and resistance',
+    words: anyOf(
+      String.raw`supports?(?! (?:the|this|that|your))|resist\w+|floor|ceiling|(?<!(?:target|risk) )levels?|bounce|pull ?back`,
+    ),
+    answer: levels,
+  },
+  {
+    title: 'Target',
+    words: anyOf(String.raw`targets?|price objective|upside|that (?:price|number|figure)`),
+    answer: call.whyTarget,
+  },
+  {
+    title: 'Risk',
+    words: anyOf(
+      String.raw`risk\w*|downside|danger\w*|go wrong|worr\w+|concerns?|worst|(?:bear|opposite|other) (?:case|side)|against|lose|safe|red flags?|threats?|the catch|crash`,
+    ),
+    answer: call.risks,
+  },
+  {
+    title: 'Signal',
+    words: anyOf(
+      String.raw`buy(?:ing)?|sell(?:ing)?|hold|go(?:ing)? (?:long|short)|short (?:it|this)|signal|recommend\w*|invest(?:ing|ment)?|get (?:in|out)|(?:should|would) (?:i|you) do|good time|worth it|advice`,
+    ),
+    answer: call.whetherToTrade,
+  },
+  {
+    title: 'Volatility',
+    words: anyOf(String.raw`volatil\w+|atr|true range|choppy`),
+    answer: (desk) => [volatility(desk), call.likelyRange(desk)],
+  },
+  { title: 'Trend', words: anyOf(String.raw`(?:up|down)?trend\w*|sideways`), answer: trend },
+  {
+    title: 'Forecast',
+    words: anyOf(
+      String.raw`forecast\w*|predict\w*|outlook|expect\w*|range|horizon|time ?frame|how (?:long|high|low|far|soon)|direction|bullish|bearish|head(?:ed|ing)|next|tomorrow|go(?:ing)? (?:up|down|higher|lower)|up or down|will (?:\w+ ){1,2}(?:rise|fall|drop|go|be|recover|rally)`,
+    ),
+    answer: (desk) => [call.forecast(desk), call.likelyRange(desk), ...call.reasons(desk)],
+  },
+  { title: 'Indicators', words: anyOf(String.raw`indicators|technicals`), answer: allIndicators, yieldsToDate: true },
+];
+
+/** For a question that names none of the subjects above. */
+export const LOOSE_SUBJECTS: Subject[] = [
+  {
+    title: 'Reasons',
+    words: anyOf(
+      String.raw`^\W*why(?: \w+){0,2}\W*$|why (?:\w+ ){0,4}(?:up|down|think|say)|reason\w*|evidence|how come|how do you know|based on|elaborate|more detail|tell me more`,
+    ),
+    answer: call.reasons,
+  },
+  {
+    title: 'Price',
+    words: anyOf(String.raw`(?:last|the|closing) (?:price|close)|close at|last candle`),
+    answer: (desk) => [lastPrice(desk)],
+    yieldsToDate: true,
+  },
+  {
+    title: 'Outlook',
+    words: anyOf(
+      String.raw`summar\w+|sum (?:it )?up|overview|recap|tl;?dr|bottom line|simpl\w+|plain|eli5|beginner|understand|analy[sz]\w+|opinion|your (?:view|take|call)|thoughts|you think|(?:this|the) chart|going on`,
+    ),
+    answer: quickOutlook,
+    yieldsToDate: true,
+  },
+];
+
+/** What no rule can answer, with the reason. */
+export const OUT_OF_REACH: [words: RegExp, reason: string][] = [
+  [
+    anyOf(
+      String.raw`news|earnings|revenues?|fundamentals?|valuation|(?:under|over)valued|p/?e(?: ratio)?|dividends?|ceo|insiders?|market cap|balance sheet|fed|inflation|interest rates?|economy|macro\w*|sentiment|options|short interest|tax\w*|compan(?:y|ies)|business|why did (?:\w+ ){1,2}(?:drop|fall|jump|rise|crash|spike|gap)`,
+    ),
+    'I see only this chart, with no news, company figures or wider market',
+  ],
+  [anyOf(String.raw`sector|competitors?|peers?|s&p|other stocks?|portfolio`), 'I see only this one stock'],
+  [
+    anyOf(
+      String.raw`fib\w*(?: retracement)?(?: levels?)?|ichimoku|stochastics?|vwap|adx|obv|emas?|elliott|wyckoff|parabolic|cup and handle|(?:bull|bear) flag|wedges?|pennants?`,
+    ),
+    'it is not among the indicators and patterns that I compute',
+  ],
+  [
+    anyOf(
+      String.raw`in (?:spanish|french|german|italian|portuguese|chinese|japanese|korean|hindi)|translate|poem|haiku|rhyme|joke|pirate|table|json|(?:one|two|three|\d+) (?:words?|sentences?|bullets?)`,
+    ),
+    'I write in fixed English wording',
+  ],
+];
