@@ -4,7 +4,7 @@ import { countOf, isoDate } from '@chart-analyzer/core/format';
 import { Refusal } from '../../refusal.ts';
 import { isDirectoryHeader, readDirectory } from '../directory/read.ts';
 import { saveDirectory } from '../directory/save.ts';
-import { isPriceHeader, NO_PRICE_HEADER } from '../prices/layout.ts';
+import { isPriceHeader, noPriceTable } from '../prices/layout.ts';
 import { withPrices, type Prices } from '../prices/read.ts';
 import { savePrices } from '../prices/save.ts';
 import type { Store } from '../store/store.ts';
@@ -35,7 +35,7 @@ export async function importFile(store: Store, path: string, options: ImportOpti
   }
   const directories = findTables(isDirectoryHeader);
   if (directories.length > 0) return importDirectory(store, directories, options);
-  throw new Refusal(`${NO_PRICE_HEADER}, nor one with symbol and name`);
+  throw noPriceTable(findTables);
 }
 
 function importPrices(store: Store, path: string, { tickers, barsOf, notes }: Prices, options: ImportOptions) {

@@ -24,9 +24,11 @@ export class Streams {
 
   /** Sends the status at once. Returns the function that stops watching. */
   watch(ticker: string, watcher: Watcher): () => void {
-    const { watchers, status } = this.channels.get(ticker) ?? this.open(ticker);
+    const channel = this.channels.get(ticker) ?? this.open(ticker);
+    const { watchers } = channel;
+    this.announceStatus(ticker);
     watchers.add(watcher);
-    watcher(status);
+    watcher(channel.status);
     return () => {
       if (!watchers.delete(watcher) || watchers.size > 0) return;
       this.channels.delete(ticker);
@@ -39,7 +41,7 @@ export class Streams {
     if (this.channels.size === 0) this.timer = setInterval(() => this.pulse(), PULSE_MS).unref();
     if (ticker === DEMO_TICKER) this.demoSecond = Math.floor(this.now() / 1000) - 1;
     else this.feed?.subscribe(ticker, (trade) => this.publish(this.liveDays.add(trade)));
-    const channel = { watchers: new Set<Watcher>(), status: this.statusOf(ticker) };
+    const channel = { watchers: new Set<Watcher>(), status: '' };
     this.channels.set(ticker, channel);
     return channel;
   }

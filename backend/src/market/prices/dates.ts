@@ -6,6 +6,8 @@ import { Refusal } from '../../refusal.ts';
 
 const SPREADSHEET_DAY_ZERO = Date.UTC(1899, 11, 30);
 const YEAR_FIRST = /^(\d{4})[-/. ]+(\d\d?)[-/. ]+(\d\d?)(?!\d)/;
+// Midnight and 23:59 mark a local day. Any other time with an offset is a moment shown in someone's time zone.
+const MOMENT = /^\d{4}-\d\d-\d\d[T ](?!00:00|23:59)\d\d:[\d:.]+ ?[-+]\d\d:?\d\d$/;
 const COMPACT = /^((?:19|20)\d\d)(\d\d)(\d\d)(?:\d{6}|\.0)?(?![\d.])/;
 const YEAR_LAST = /^(\d\d?)[-/. ]+(\d\d?)[-/. ]+(\d{4}|\d\d)(?![\d:])/;
 const MONTH_NAME = new RegExp(`(?<![a-z])(${MONTH_NAMES.join('|')})[a-z]*`, 'i');
@@ -24,7 +26,7 @@ function calendarDay(year: string, month: string | number, day: string): number 
   return exists ? time : NaN;
 }
 
-/** The day that the text names, read day-first and month-first; NaN where it names none. A time of day is ignored. */
+/** The day that the text names, read day-first and month-first; NaN where it names none. */
 function readings(text: string): [number, number] {
   const bare = text.replace(/^(["'=]+|(mon|tue|wed|thu|fri|sat|sun)[a-z]*\W+)/i, '');
   const parts = YEAR_LAST.exec(bare);
@@ -34,6 +36,7 @@ function readings(text: string): [number, number] {
 }
 
 function unambiguousDay(text: string): number {
+  if (MOMENT.test(text)) return periodStart(Date.parse(text), '1D');
   const parts = YEAR_FIRST.exec(text) ?? COMPACT.exec(text);
   if (parts) return calendarDay(parts[1], parts[2], parts[3]);
   if (/^\d{5}([.,]\d+)?$/.test(text)) return SPREADSHEET_DAY_ZERO + parseInt(text) * DAY_MS;

@@ -1,11 +1,10 @@
 import { Refusal } from '../../refusal.ts';
 import { findColumns, roleOf, type Columns } from '../tables/columns.ts';
-import { textOf, type Table } from '../tables/table.ts';
+import { textOf, type Table, type TableFinder } from '../tables/table.ts';
 import { looksLikeTicker } from '../tables/tickers.ts';
 import { looksLikeDate } from './dates.ts';
 
 export const PRICE_NAMES = { o: 'open', h: 'high', l: 'low', c: 'close' };
-export const NO_PRICE_HEADER = 'has no CSV or JSON header with date, open, high, low and close';
 
 type PriceColumns = Columns & Record<keyof typeof PRICE_NAMES, number>;
 
@@ -41,6 +40,15 @@ export function isPriceHeader(header: string[]): boolean {
   return header.length >= 4 && (priceColumns(header) !== undefined || seriesIn(header.map(splitHeading)).length > 0);
 }
 
+/** Why an input has no price table. */
+export function noPriceTable(findTables: TableFinder): Refusal {
+  const missingFrom = (header: string[]) =>
+    Object.entries(PRICE_NAMES).flatMap(([role, name]) => (role in findColumns(header) ? [] : name));
+  const [nearest] = findTables((header) => missingFrom(header).length < 4);
+  if (nearest) return new Refusal(`has no column for the ${missingFrom(nearest.header).join(', ')}`);
+  return new Refusal('is not a CSV or JSON table with a header for date, open, high, low and close');
+}
+
 /** A second header row, which gives the ticker of each column. */
 export function isTickerRow(cells: unknown[] = []): cells is string[] {
   const [first, ...rest] = cells;
@@ -58,7 +66,7 @@ export function findLayouts({ header, above, sample, ticker: tableTicker }: Tabl
 
   const holds = (at: number, fits: (text: string) => boolean) => {
     const filled = sample.map((cells) => textOf(cells[at])).filter(Boolean);
-    return filled.filter(fits).length > filled.length / 3;
+    return filled.filter(fits).length >= Math.max(1, filled.length / 3);
   };
   const shared = findColumns(header);
   // A date column may have no name or a misleading one, and "Name" may hold tickers: the values decide.

@@ -2,7 +2,7 @@ import { DAY_MS } from '@chart-analyzer/core/candles';
 import type { Bar } from '@chart-analyzer/core/contract';
 import { formatPrice, isoDate } from '@chart-analyzer/core/format';
 import { Refusal } from '../../refusal.ts';
-import { median, multiple, rescale } from './basis.ts';
+import { median, multiple, rescale, SMALLEST_SPLIT } from './basis.ts';
 
 /** One day in both histories. */
 type Pair = [leading: Bar, other: Bar];
@@ -14,7 +14,8 @@ const byDate = (a: Bar, b: Bar) => a.t - b.t;
  * Joins two histories without a false cliff and without losing a day. The one that reaches later sets the price
  * basis, and the other is rescaled by what their nearest shared days show. `factor` is that of the oldest such day.
  */
-export function mergeBars(stored: Bar[], incoming: Bar[]): { bars: Bar[]; factor: number } {
+export function mergeBars(stored: Bar[], offered: Bar[]): { bars: Bar[]; factor: number } {
+  const incoming = withKnownVolumes(offered, stored);
   const [leading, other] = incoming.at(-1)!.t >= stored.at(-1)!.t ? [incoming, stored] : [stored, incoming];
   const days = new Map(leading.map((bar) => [bar.t, bar]));
   const pairs = other.flatMap((bar): Pair[] => (days.has(bar.t) ? [[days.get(bar.t)!, bar]] : []));
@@ -33,12 +34,22 @@ export function mergeBars(stored: Bar[], incoming: Bar[]): { bars: Bar[]; factor
   return { bars: [...days.values()].sort(byDate), factor: factorNear(pairs, 0) };
 }
 
+/** A table without volumes must not wipe the stored ones. */
+function withKnownVolumes(incoming: Bar[], stored: Bar[]): Bar[] {
+  const known = new Map(stored.map((bar) => [bar.t, bar]));
+  return incoming.map((bar) => {
+    const twin = known.get(bar.t);
+    return bar.v === 0 && twin ? { ...bar, v: rescale(twin, bar.c / twin.c).v } : bar;
+  });
+}
+
 function factorNear(pairs: Pair[], position: number): number {
   const start = Math.max(0, Math.min(position - (NEARBY_DAYS >> 1), pairs.length - NEARBY_DAYS));
   const nearby = pairs.slice(start, start + NEARBY_DAYS);
-  const factor = median(nearby.flatMap(([a, b]) => [a.o / b.o, a.h / b.h, a.l / b.l, a.c / b.c]));
-  // One or two days may differ by being corrected or unfinished; several that agree show another basis.
-  return multiple(factor) < (nearby.length < 3 ? 1.1 : 1.002) ? 1 : factor;
+  const ratios = nearby.flatMap(([a, b]) => [a.o / b.o, a.h / b.h, a.l / b.l, a.c / b.c]);
+  if (nearby.length >= 3) return multiple(median(ratios)) < 1.002 ? 1 : median(ratios);
+  // A day or two may differ by being corrected or unfinished. Only a split moves every price, and the open shows it best.
+  return ratios.every((ratio) => multiple(ratio) >= SMALLEST_SPLIT) ? ratios[0] : 1;
 }
 
 /** Whatever the basis, one stock makes the same daily moves in both histories. */

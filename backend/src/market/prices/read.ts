@@ -22,7 +22,7 @@ export async function withPrices<Result>(tables: Table[], now: number, work: (pr
   const spool = new Spool();
   const notes: string[] = [];
   const seen = new Map<string, { ticker?: string; t?: number; stamp?: string }>();
-  let [accepted, rejected, withinDay] = [0, 0, 0];
+  let [accepted, rejected, withinDay, withoutVolume] = [0, 0, 0, 0];
 
   const sink: RowSink = {
     accept(written, row, stamp) {
@@ -30,6 +30,7 @@ export async function withPrices<Result>(tables: Table[], now: number, work: (pr
       const previous = seen.get(written)!;
       if (previous.ticker === undefined) return sink.reject(row.place, 'the ticker is not a ticker');
       accepted++;
+      if (row.v === 0) withoutVolume++;
       // One repeat is allowed for, since some sources add the latest quote below the day's own row.
       if (previous.t === row.t && previous.stamp !== stamp && ++withinDay > (accepted < 20 ? 0 : accepted / 5)) {
         throw new Refusal(`holds intraday data (see ${row.place}); daily candles are needed`);
@@ -48,6 +49,7 @@ export async function withPrices<Result>(tables: Table[], now: number, work: (pr
     if (rejected > accepted) throw new Refusal(`has mostly unusable rows; ${notes[0].replace(' skipped', '')}`);
     if (accepted === 0) throw new Refusal('holds no prices');
     if (rejected > MAX_ROW_NOTES) notes.push(`${countOf(rejected - MAX_ROW_NOTES, 'more row')} skipped`);
+    if (withoutVolume > 0) notes.push(`no volume in ${countOf(withoutVolume, 'row')}`);
     const tickers = spool.tickers();
     if (tickers.length > 1 && tickers.includes('')) {
       const [{ place }] = spool.rowsOf('');

@@ -41,8 +41,9 @@ function requireDaily(days: PriceRow[]): void {
     throw new Refusal('holds weekly or monthly candles; daily ones are needed');
   }
   const fallOn = (weekday: number) => days.filter(({ t }) => new Date(t).getUTCDay() === weekday).length;
-  if (fallOn(0) > 2 && fallOn(5) === 0) {
-    throw new Refusal('has Sundays but no Fridays: a time zone has moved its dates back a day');
+  const [sundays, mondays, fridays, saturdays] = [0, 1, 5, 6].map(fallOn);
+  if ((sundays > 2 && fridays === 0) || (saturdays > 2 && mondays === 0)) {
+    throw new Refusal('has weeks that do not run from Monday to Friday: a time zone has moved its dates by a day');
   }
 }
 

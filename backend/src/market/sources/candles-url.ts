@@ -1,7 +1,7 @@
 import { DAY_MS, periodStart } from '@chart-analyzer/core/candles';
 import { Refusal } from '../../refusal.ts';
 import { latestSession } from '../calendar.ts';
-import { isPriceHeader, NO_PRICE_HEADER } from '../prices/layout.ts';
+import { isPriceHeader, noPriceTable } from '../prices/layout.ts';
 import { withPrices } from '../prices/read.ts';
 import { savePrices } from '../prices/save.ts';
 import type { History, Store } from '../store/store.ts';
@@ -66,7 +66,7 @@ export class CandlesUrl {
         : periodStart(writtenAt, '1D') - FIRST_FETCH_DAYS * DAY_MS;
     const findTables = await downloadTables({ url: this.urlFor(ticker, fromDay), headers: this.headers, signal });
     const tables = findTables(isPriceHeader);
-    if (tables.length === 0) throw new Refusal(`${NO_PRICE_HEADER}; it may be an error message`);
+    if (tables.length === 0) throw noPriceTable(findTables);
     await withPrices(tables, writtenAt, ({ tickers, barsOf }) => {
       const written = tickers.find((one) => one === ticker || one === '');
       if (written === undefined) throw new Refusal('holds prices for another ticker');

@@ -8,7 +8,6 @@ import { SAMPLE_ROWS, type Input, type Table, type TableFinder } from './table.t
 const DELIMITERS = [',', ';', '\t', '|'];
 const OPTIONS: Options = {
   bom: true,
-  ltrim: true,
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
   relax_quotes: true,

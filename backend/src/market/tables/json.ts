@@ -22,8 +22,15 @@ export function jsonTables(text: string): TableFinder {
 }
 
 function parseDocument(text: string): unknown {
-  // The second form is JSON Lines.
-  for (const form of [() => text, () => `[${text.trim().replace(/\}\s*\n\{/g, '},{')}]`]) {
+  // The second form is for JSON Lines, and for the NaN that Python writes.
+  for (const form of [
+    () => text,
+    () =>
+      `[${text
+        .trim()
+        .replace(/\}\s*\n\{/g, '},{')
+        .replace(/\bNaN\b/g, 'null')}]`,
+  ]) {
     try {
       return JSON.parse(form());
     } catch {

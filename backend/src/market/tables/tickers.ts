@@ -3,7 +3,7 @@ import { canonicalTicker, tickerSchema } from '@chart-analyzer/core/contract';
 /** One spelling for "NYSE:BRK/B", "BRK-B.US" and "BRK.B"; a preferred share such as "ABR$D" becomes ABR.PD. */
 export function readTicker(text: string): string | undefined {
   const bare = canonicalTicker(text.replace(/^\w+:/, '').replace(/(?<=\w)[$^](?=\w?$)/, '.P'));
-  return tickerSchema.safeParse(bare.replace(/\.(US(\.EQUITY)?|OQ?|N)$/, '')).data;
+  return tickerSchema.safeParse(bare.replace(/\.(US(\.EQUITY)?|OQ?|N)?$/, '')).data;
 }
 
 /** For text that may or may not be a ticker, such as a key or a title: only short capitals count. */

@@ -1,0 +1,72 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import Database from 'better-sqlite3';
+import { expect, test } from 'vitest';
+import { afterSplit, barsBetween, toCsv } from './bars.ts';
+import { closedAfterTest, startBackend, tempFolder } from './harness.ts';
+import { startPriceServer } from './price-server.ts';
+
+const history = barsBetween('2020-01-02', '2024-12-31');
+const databaseIn = (folder) => closedAfterTest(new Database(join(folder, 'market.sqlite')));
+
+async function runUntilKilled(env, ...args) {
+  const script = join(import.meta.dirname, 'killed-writer.ts');
+  const child = spawn(process.execPath, ['--import', 'tsx', script, ...args], { env, stdio: 'inherit' });
+  expect(await once(child, 'exit')).toEqual([null, 'SIGKILL']);
+  expect(databaseIn(env.DATA_DIR).pragma('integrity_check', { simple: true })).toBe('ok');
+  return startBackend({ DATA_DIR: env.DATA_DIR });
+}
+
+async function folderWithHistory() {
+  const { importText, app, folder } = await startBackend();
+  await importText('KO.csv', toCsv(history));
+  await app.close();
+  return folder;
+}
+
+test('a kill while the sample is being written leaves a database that starts afresh', async () => {
+  const { market } = await runUntilKilled({ DATA_DIR: tempFolder() }, '3');
+  expect(market.status().sample).toBe(8);
+});
+
+test('a kill during an import leaves nothing of that file', async () => {
+  const file = join(tempFolder(), 'all.csv');
+  const rows = toCsv(afterSplit(history, 2)).split('\n').slice(1, -1);
+  writeFileSync(
+    file,
+    `symbol,t,o,h,l,c,v\n${['KO', 'F', 'A'].flatMap((one) => rows.map((row) => `${one},${row}\n`)).join('')}`,
+  );
+  const { bars } = await runUntilKilled({ DATA_DIR: await folderWithHistory() }, '2', file);
+  expect([await bars('KO'), await bars('F')]).toEqual([history, []]);
+});
+
+test('a kill during a refresh leaves the stored history', async () => {
+  const source = closedAfterTest(await startPriceServer());
+  source.prices.set('KO', afterSplit(history, 2));
+  const { bars } = await runUntilKilled({ DATA_DIR: await folderWithHistory(), CANDLES_URL: source.candlesUrl }, '1');
+  expect(await bars('KO')).toEqual(history);
+});
+
+test('opens a database of format 1, as every later release must', async () => {
+  const DATA_DIR = tempFolder();
+  databaseIn(DATA_DIR).exec(readFileSync(join(import.meta.dirname, 'fixtures/format-1.sql'), 'utf8'));
+  const { bars, json } = await startBackend({ DATA_DIR });
+  expect(await bars('KEPT')).toEqual([{ t: Date.parse('2024-01-16'), o: 10, h: 12.5, l: 9, c: 11, v: 1500 }]);
+  expect(await json('/symbols?exchange=NYSE')).toMatchObject([{ name: 'Kept Company', last: { close: 11 } }]);
+});
+
+test('refuses a newer or damaged database and leaves it untouched', async () => {
+  const [newer, damaged] = [tempFolder(), tempFolder()];
+  databaseIn(newer).pragma('user_version = 99');
+  writeFileSync(join(damaged, 'market.sqlite'), 'not a database, but somebody may want it back');
+  for (const [DATA_DIR, cause] of [
+    [newer, 'newer release'],
+    [damaged, 'not a database'],
+  ]) {
+    const before = readFileSync(join(DATA_DIR, 'market.sqlite'));
+    await expect(startBackend({ DATA_DIR })).rejects.toThrow(cause);
+    expect(readFileSync(join(DATA_DIR, 'market.sqlite'))).toEqual(before);
+  }
+});
