@@ -2,6 +2,9 @@ import type { WireMessage } from '@chart-analyzer/core/contract';
 import MiniSearch from 'minisearch';
 import { termsOf } from './terms.ts';
 
+/** As a share of the best match. */
+const WEAKEST_MATCH = 0.2;
+
 /** Indexes of the documents, each a list of terms, that bear on the question: best first, and the newer of equals. */
 export function rankByTerms(question: string, documents: readonly string[][]): number[] {
   const wanted = new Set(termsOf(question));
@@ -14,11 +17,11 @@ export function rankByTerms(question: string, documents: readonly string[][]): n
   });
   index.addAll(documents.map((_, id) => ({ id })));
   // MiniSearch multiplies a score by the number of terms matched, which lets three common words bury one rare word.
-  return index
+  const hits = index
     .search([...wanted].join(' '))
     .map(({ id, score, queryTerms }) => ({ id, score: score / queryTerms.length }))
-    .sort((a, b) => b.score - a.score || b.id - a.id)
-    .map(({ id }) => id);
+    .sort((a, b) => b.score - a.score || b.id - a.id);
+  return hits.filter(({ score }) => score >= WEAKEST_MATCH * hits[0].score).map(({ id }) => id);
 }
 
 /** Indexes of the messages that bear on the question, best first, allowing for the synonyms of trading talk. */

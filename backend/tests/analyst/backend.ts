@@ -45,8 +45,19 @@ export async function startBackend(environment: Record<string, string | undefine
     post,
     ask: async (body: object, installId?: string) => readReply(eventsOf(await post(body, installId))),
     async close() {
+      // After an abort, fetch opens a connection that it never uses and the server would wait for.
+      const impatience = setTimeout(() => app.server.closeAllConnections(), 1000);
       await app.close();
+      clearTimeout(impatience);
       rmSync(folder, { recursive: true, force: true });
     },
   };
+}
+
+/** A backend on the real model that the environment names. Without one, says that `what` is skipped. */
+export async function startWithRealModel(what: string, currentBars?: Bar[]) {
+  const environment = Object.fromEntries(Object.entries(process.env).filter(([name]) => name.startsWith('MODEL_')));
+  if (environment.MODEL_URL || environment.MODEL_FILE) return startBackend(environment, currentBars);
+  console.error(`${what} skipped: set MODEL_URL or MODEL_FILE to a real model.`);
+  return undefined;
 }

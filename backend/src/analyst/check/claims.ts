@@ -26,7 +26,6 @@ const LINK_WORDS = `is are was were be been has had at of on in for the a an its
 const LINK = new RegExp(String.raw`^(?:[\s:=(),~|–—-]|['’]s\b|\b(?:${LINK_WORDS.join('|')})\b)*$`, 'i');
 /** Carries a subject on to the next figure: "closed at 150 on Monday and at 152 on Tuesday". */
 const AND_AGAIN = /^(?:[\s,–-]|\b(?:and|to|on|in|at|then)\b)+$/i;
-const NAMED_AFTER = /^ +(?:price )?(?:target|confiden)/i;
 const UNIT_AFTER =
   /^[ -]*(?:trading )?(?:days?|weeks?|months?|years?|periods?|candles?|bars?|sessions?|times|touches|points?|standard|deviations?|x|for|to-1)\b(?! (?:the|a|an|now)\b)/i;
 
@@ -55,9 +54,12 @@ export function findClaims(sentence: string, dates: NamedDate[]): Claim[] {
     const link = text.slice(from, figure.at);
     const carried =
       from === before?.figure.end && AND_AGAIN.test(link) && /\w|[–-]/.test(link) ? before.subject : undefined;
-    const namedAfter = NAMED_AFTER.test(rest);
+    // "The $170 target", "57% confidence".
+    const namedAfter = mentions.find(
+      ({ at, subject }) => at >= figure.end && /target|confidence/.test(subject) && !text.slice(figure.end, at).trim(),
+    );
     const subject = namedAfter
-      ? mentions.find(({ at }) => at >= figure.end)?.subject
+      ? namedAfter.subject
       : from === mention?.end && LINK.test(link)
         ? mention.subject
         : carried?.replace('rangeLow', 'rangeHigh');

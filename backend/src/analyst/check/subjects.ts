@@ -27,7 +27,10 @@ const SUBJECTS: [name: string, pattern: string][] = [
   ['rangeLow', String.raw`(?:80% |forecast |expected )(?:confidence )?(?:range|interval)(?: for the close)?`],
   ['target', '(?:price )?target(?:s|ing)?'],
   ['invalidation', 'invalidat(?:ion|ed)'],
-  ['confidence', 'confiden(?:ce|t)'],
+  [
+    'confidence',
+    'confiden(?:ce|t)|(?:chance|probability) (?:of|that)(?: (?!not)[a-z]+){0,3} (?:reach|touch|hit)[a-z]* (?:the|this|that|its) target',
+  ],
   ['horizon', 'horizon'],
   ['c', 'clos(?:e|ed|ing)(?! to)(?: price)?|settled|finished|ended'],
   ['o', 'open(?:ed|ing)?(?: price)?'],

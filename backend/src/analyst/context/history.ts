@@ -1,15 +1,13 @@
 import { Notes } from './notes.ts';
-import { toPassages, varied, type Passage } from './passages.ts';
-import { findRelevant, looksBack } from './relevance.ts';
+import { toPassages, type Passage } from './passages.ts';
+import { recallInto, singly } from './recalling.ts';
 import { clip, MESSAGE_TOKENS, takeWhileFits, type Count } from './room.ts';
 import { userStatements } from './statements.ts';
 import { turnCost, type Turn } from './turns.ts';
 
 /** Recall gains nothing from more room than this, and every token of it is read anew at each turn. */
 const AMPLE_ROOM = 3600;
-const SHARE = { latest: 0.2, ownWords: 0.15, passages: 0.15, turns: 0.2, lookingBack: 0.4 };
-
-const singly = (passages: Passage[]) => passages.map((passage) => [passage]);
+const LATEST_SHARE = 0.2;
 
 /** The follow-ups so far, and which of them to show for a question. */
 export class History {
@@ -35,32 +33,13 @@ export class History {
     const { turns, count } = this;
     if (this.costIfWithin(room) !== undefined) return { recent: turns, notes: '', recalled: 0, omitted: 0 };
 
-    const share = (part: keyof typeof SHARE) => SHARE[part] * Math.min(room, AMPLE_ROOM);
-    const latest = this.latest(share('latest'), room / 3);
+    const shared = Math.min(room, AMPLE_ROOM);
+    const latest = this.latest(LATEST_SHARE * shared, room / 3);
     const notes = new Notes(room - latest.used, count);
     const { passages, statements } = this.analyse();
     const isTrimmed = ({ turn }: Passage) => turn < turns.length - latest.whole;
-    const trimmed = passages.filter(isTrimmed);
-    const relevant = findRelevant(question, turns, trimmed, today);
-    const stated = new Set(statements.filter(isTrimmed));
-
-    notes.take(singly(relevant.passages.filter((passage) => stated.has(passage))), share('ownWords'));
-    notes.take(
-      relevant.pointedAt.flatMap((turn) => [turn.filter(({ byUser }) => byUser), turn]),
-      share('turns'),
-    );
-    notes.take(singly(relevant.passages), share('passages'));
-    notes.take(relevant.turns, share('turns'));
-    notes.take(singly([...stated]));
-    if (looksBack(question)) {
-      // What was said only once is what the chart cannot tell again, and it may share no word with the question.
-      const unusual = varied(
-        trimmed.toReversed().sort((a, b) => b.rarity - a.rarity),
-        1,
-      ).filter(({ rarity }) => rarity > 0.6);
-      notes.take(singly(unusual), share('lookingBack'));
-      notes.take(singly(relevant.passages), share('lookingBack'));
-    }
+    const trimmed = { turns, passages: passages.filter(isTrimmed), statements: statements.filter(isTrimmed) };
+    recallInto(notes, shared, question, trimmed, today);
 
     const more = this.steadyCount(this.newest(room - notes.used).taken.length);
     const recent = more >= latest.turns.length && more > 0 ? turns.slice(-more) : latest.turns;

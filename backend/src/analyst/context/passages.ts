@@ -14,6 +14,7 @@ export interface Passage {
 
 const RUN_ON_PIECE = /[^]{1,400}(?:\s|$)|[^]{1,400}/gu;
 const LONGEST_BARE_REPLY = 40;
+const BARE_FIGURE_RARITY = 0.6;
 
 function sentencesOf(text: string): string[] {
   return splitSentences(text)
@@ -43,7 +44,8 @@ function rateRarity(passages: Passage[], turnCount: number): void {
     const [rarest = 0, next = 0] = words
       .map((word) => 1 - Math.log(uses.get(word)!.turns) / Math.log(turnCount + 1))
       .sort((a, b) => b - a);
-    passage.rarity = (2 * rarest + next) / 3;
+    const isBareFigure = !words.length && /\d\d/.test(passage.text);
+    passage.rarity = isBareFigure ? BARE_FIGURE_RARITY : (2 * rarest + next) / 3;
   }
 }
 
@@ -73,4 +75,13 @@ export function varied(passages: readonly Passage[], most: number): Passage[] {
     seen.set(wording, (seen.get(wording) ?? 0) + 1);
     return seen.get(wording)! <= most;
   });
+}
+
+/** Rarest first, and the newer of equals. */
+export function byRarity(passages: readonly Passage[]): Passage[] {
+  return passages.toReversed().sort((a, b) => b.rarity - a.rarity);
+}
+
+export function isUnusual({ rarity }: Passage): boolean {
+  return rarity > 0.6;
 }

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@chart-analyzer/core/candles';
 import { namedCandles } from '../named-dates.ts';
 import { rankByTerms } from '../recall.ts';
-import { varied, type Passage } from './passages.ts';
+import { isUnusual, varied, type Passage } from './passages.ts';
 import type { Turn } from './turns.ts';
 
 const SAME_WORDING = 3;
@@ -11,7 +11,7 @@ const BY_PLACE = new RegExp(
   'i',
 );
 const LOOKS_BACK =
-  /\b(?:sa(?:y|id)|told|tell you|mention\w*|suggest\w*|recommend\w*|earlier|before|previous\w*|remind|recall|remember|again|ago|ask(?:ed)?|did (?:you|i|we)|you (?:\w+ed|gave|were|had)|(?:was|were) (?:my|your|that))\b/i;
+  /\b(?:sa(?:y|id)|told|tell you|mention\w*|suggest\w*|recommend\w*|earlier|before|previous\w*|remind|recall|remember|again|ago|ask(?:ed)?|repeat|(?:did|was|were|had) (?:i|we|my|our|that)|your|(?<!(?:can|could|would|do|will|thank) )you)\b/i;
 
 /** Whether the question is about the conversation rather than the chart. */
 export function looksBack(question: string): boolean {
@@ -35,11 +35,17 @@ export function findRelevant(question: string, turns: readonly Turn[], passages:
     question,
     passages.map(({ terms }) => terms),
   ).map((index) => passages[index]);
-  const turnTerms = byTurn.map((parts) => parts.flatMap(({ terms }) => terms));
+  const rankTurns = (counts: (passage: Passage) => boolean) =>
+    rankByTerms(
+      question,
+      byTurn.map((parts) => parts.filter(counts).flatMap(({ terms }) => terms)),
+    );
   const toTurns = (indexes: number[]) => indexes.flatMap((index) => (byTurn[index] ? [byTurn[index]] : []));
   return {
     passages: varied(hits, SAME_WORDING),
-    turns: toTurns(rankByTerms(question, turnTerms)),
+    turns: toTurns(rankTurns(() => true)),
+    // Stock phrases that recur all through a conversation can match a question better than the one real mention.
+    unusualTurns: toTurns(rankTurns(isUnusual)),
     pointedAt: toTurns(pointedAt(question, turns, today)),
   };
 }

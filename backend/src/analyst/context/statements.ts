@@ -9,7 +9,7 @@ const ABOUT_SELF =
 const STANDING_WORDS =
   /\b(?:remember|note|record|fyi|keep in mind|from now on|always|never|actually|instead|correction|changed?|moved|raised|lowered|no longer|make (?:that|it))\b/i;
 const PERSONAL_TOPICS = new Set(TOPICS.filter(({ personal }) => personal).map(({ name }) => name));
-const WORTH_KEEPING = 2.5;
+const WORTH_KEEPING = 4.3;
 const SAME_WORDING = 6;
 
 function weight({ text, terms, rarity }: Passage): number {
@@ -23,7 +23,7 @@ function weight({ text, terms, rarity }: Passage): number {
     STANDING_WORDS.test(text),
     terms.some((term) => PERSONAL_TOPICS.has(term)),
   ];
-  return signs.filter(Boolean).length + 3 * rarity;
+  return signs.filter(Boolean).length + 4 * rarity;
 }
 
 /**
@@ -31,14 +31,17 @@ function weight({ text, terms, rarity }: Passage): number {
  * search can tell that "am I in profit?" needs "I bought at 163".
  */
 export function userStatements(passages: readonly Passage[]): Passage[] {
-  const weighed = passages
-    .filter(({ byUser }) => byUser)
-    .map((passage) => ({ passage, weight: weight(passage) }))
-    .filter((each) => each.weight >= WORTH_KEEPING)
-    .reverse()
-    .sort((a, b) => b.weight - a.weight);
+  const own = passages.filter(({ byUser }) => byUser);
+  const weights = own.map(weight);
+  own.forEach(({ text, turn }, i) => {
+    // "I moved my stop. It is 150 now." The figure is worth as much as the sentence that says what it is.
+    if (own[i - 1]?.turn === turn && weights[i] && /\d/.test(text)) weights[i] = Math.max(weights[i], weights[i - 1]);
+  });
+  const kept = [...own.keys()]
+    .filter((i) => weights[i] >= WORTH_KEEPING)
+    .sort((a, b) => weights[b] - weights[a] || b - a);
   return varied(
-    weighed.map(({ passage }) => passage),
+    kept.map((i) => own[i]),
     SAME_WORDING,
   );
 }

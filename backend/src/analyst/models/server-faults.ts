@@ -7,7 +7,7 @@ const TOO_LONG =
   /context.{0,3}(?:length|size|window)|n_ctx|max_model_len|(?:prompt|input) is too long|too many tokens/i;
 const STATED_WINDOW = /(?:n_ctx\W+|context (?:length|size|window) (?:is |of )?(?:only )?\(?|model length of )(\d{3,})/i;
 /** No window is this small, so a lower count means something else, such as the tokens that were not cached. */
-const SMALLEST_CUT = 1000;
+const SMALLEST_CUT = 1500;
 
 /** Undefined unless the complaint is of the prompt's length; then the window that it states, if any. */
 export function readOverflow({ body, status }: ServerComplaint): { window?: number } | undefined {
@@ -17,12 +17,13 @@ export function readOverflow({ body, status }: ServerComplaint): { window?: numb
 
 /** Whether a server that reports reading this many tokens cannot have read the whole prompt. */
 export function wasCutShort(messages: PromptMessage[], tokensRead: number): boolean {
+  if (tokensRead < SMALLEST_CUT) return false;
   const prompt = messages.map(({ content }) => content).join('\n');
+  const fillsAWindow = tokensRead % 1024 === 0 || tokensRead % 1000 === 0;
+  if (fillsAWindow) return tokensRead < 0.85 * mostTokens(prompt);
   // Some gateways do not count at all, and report a quarter of the characters.
   const isGuess = Math.abs(tokensRead / (prompt.length / 4) - 1) < 0.03;
-  if (Number.isInteger(Math.log2(tokensRead)))
-    return tokensRead >= SMALLEST_CUT && tokensRead < 0.9 * mostTokens(prompt);
-  return tokensRead >= SMALLEST_CUT && !isGuess && tokensRead < 0.95 * fewestTokens(prompt);
+  return !isGuess && tokensRead < 0.95 * fewestTokens(prompt);
 }
 
 export function describeComplaint({ status }: ServerComplaint): ReplyFailure {

@@ -20,6 +20,7 @@ const FIRST_WORD_MS = 180_000;
 const NEXT_WORD_MS = 60_000;
 /** The model behind the address can be swapped at any time. */
 const INFO_FRESH_MS = 30_000;
+const LEARNED_FRESH_MS = 3_600_000;
 
 /** A model on any chat-completions server. */
 export class ServerModel implements LanguageModel {
@@ -27,8 +28,8 @@ export class ServerModel implements LanguageModel {
   name: string;
   private readonly headers: Record<string, string>;
   private readonly info: LRUCache<'info', ServerInfo>;
-  /** The window that a server has shown by overflowing, for as long as it describes itself the same. */
-  private learned?: { window: number; info: string };
+  /** The window that a server has shown by overflowing, while it describes itself the same. */
+  private readonly learned = new LRUCache<string, number>({ max: 1, ttl: LEARNED_FRESH_MS });
 
   constructor(
     private readonly url: string,
@@ -47,7 +48,7 @@ export class ServerModel implements LanguageModel {
   async window() {
     const info = await this.info.forceFetch('info');
     this.name = modelLabel(info.model);
-    const learned = this.learned?.info === JSON.stringify(info) ? this.learned.window : undefined;
+    const learned = this.learned.get(JSON.stringify(info));
     const known = [this.settings.MODEL_CONTEXT, info.window, learned].filter((size) => size !== undefined);
     return { size: known.length ? Math.min(...known) : ASSUMED_WINDOW, count: mostTokens };
   }
@@ -55,7 +56,7 @@ export class ServerModel implements LanguageModel {
   async complete(completion: Completion) {
     const info = await this.info.forceFetch('info');
     const overflow = (window?: number) => {
-      if (window) this.learned = { window: Math.max(window, SMALLEST_WINDOW), info: JSON.stringify(info) };
+      if (window) this.learned.set(JSON.stringify(info), Math.max(window, SMALLEST_WINDOW));
       return new Overflow();
     };
     const { cutOff, promptTokens } = await this.request(completion, info).catch((error) => {

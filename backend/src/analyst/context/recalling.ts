@@ -1,0 +1,38 @@
+import type { Notes } from './notes.ts';
+import { byRarity, isUnusual, varied, type Passage } from './passages.ts';
+import { findRelevant, looksBack } from './relevance.ts';
+import type { Turn } from './turns.ts';
+
+/** Each step's share of the room, so that no one kind of match crowds out the rest. */
+const SHARE = { ownWords: 0.15, pointedAt: 0.2, gists: 0.12, passages: 0.12, turns: 0.14, lookingBack: 0.3 };
+const GIST_PASSAGES = 4;
+
+export const singly = (passages: Iterable<Passage>) => Array.from(passages, (passage) => [passage]);
+
+interface Trimmed {
+  turns: readonly Turn[];
+  passages: readonly Passage[];
+  statements: readonly Passage[];
+}
+
+/** Fills the notes with what the trimmed turns hold for this question, the surest things first. */
+export function recallInto(notes: Notes, room: number, question: string, trimmed: Trimmed, today: Date): void {
+  const take = (groups: Passage[][], step: keyof typeof SHARE) => notes.take(groups, SHARE[step] * room);
+  const gist = (turn: Passage[]) => byRarity(turn).slice(0, GIST_PASSAGES);
+  const relevant = findRelevant(question, trimmed.turns, trimmed.passages, today);
+  const stated = new Set(trimmed.statements);
+
+  take(singly(relevant.passages.filter((passage) => stated.has(passage))), 'ownWords');
+  take(
+    relevant.pointedAt.flatMap((turn) => [turn.filter(({ byUser }) => byUser), turn, gist(turn)]),
+    'pointedAt',
+  );
+  take(relevant.unusualTurns.map(gist), 'gists');
+  take(singly(relevant.passages), 'passages');
+  take(relevant.turns, 'turns');
+  notes.take(singly(stated));
+  if (!looksBack(question)) return;
+  // What was said only once is what the chart cannot tell again, and it may share no word with the question.
+  take(singly(varied(byRarity(trimmed.passages.filter(isUnusual)), 1)), 'lookingBack');
+  take(singly(relevant.passages), 'lookingBack');
+}

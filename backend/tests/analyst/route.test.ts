@@ -1,0 +1,90 @@
+import { expect, it, onTestFinished } from 'vitest';
+import { eventsOf, readReply, startBackend } from './backend.ts';
+import { briefingOf, conversation, madeUpBars, snapshotOf } from './charts.ts';
+import { never, rig } from './rig.ts';
+
+const bars = madeUpBars();
+const first = briefingOf(snapshotOf(bars.slice(0, -15)));
+const asking = (question: string) => ({ ...first, messages: conversation([], question) });
+
+it('answers with the built-in analyst where no model is set', async () => {
+  const backend = await startBackend();
+  onTestFinished(backend.close);
+  const { events, text, context, end } = await backend.ask({ ...first, reading: undefined });
+  expect(events[0]).toEqual({ type: 'reading', reading: first.reading });
+  expect(context).toMatchObject({ analystKind: 'built-in', candlesShown: 120, since: null });
+  expect(text).toContain(first.reading.target.toFixed(2));
+  expect(end).toEqual({ type: 'done', cutOff: false });
+});
+
+it.each([
+  ['a missing install ID', first, '', /install ID/],
+  ['an unknown kind', { ...first, kind: 'poem' }, 'a', /kind/],
+  ['too long a question', asking('x'.repeat(4001)), 'a', /4000 characters/],
+  ['too many messages', { ...first, messages: Array(2001).fill({ role: 'user', content: 'x' }) }, 'a', /2000 messages/],
+])('refuses %s by name', async (_, body, installId, cause) => {
+  const { backend, model } = await rig();
+  const response = await backend.post(body, installId);
+  expect([response.status, model.requests.length]).toEqual([400, 0]);
+  expect((await response.json()).error).toMatch(cause);
+});
+
+it('takes the install ID from the query too', async () => {
+  const { backend } = await rig();
+  const options = { method: 'POST', headers: { 'content-type': 'application/json' }, body: JSON.stringify(first) };
+  const { text } = await readReply(eventsOf(await fetch(`${backend.url}/analysis?installId=a`, options)));
+  expect(text).toBe('A scripted reply.');
+});
+
+it('holds to the stored reading, and keeps what came later apart from the frozen chart', async () => {
+  const { backend, model } = await rig(undefined, {}, bars);
+  const reading = { ...first.reading, target: 123.45 };
+  await backend.ask({ ...first, reading });
+  const { context, events } = await backend.ask({ ...asking('What was the close on May 20?'), reading });
+  const [opening, followUp] = model.requests;
+  const [then, since] = followUp.prompt.split('# Since the analysis');
+  expect(events.map(({ type }) => type)).not.toContain('reading');
+  expect(context!.since).toMatchObject({ candles: 15, lastClose: bars.at(-1)!.c });
+  expect(then).toContain('Target: 123.45');
+  expect(opening.prompt + then).not.toMatch(/2026-05-(?:1[1-9]|2\d)|May [12]\d, 2026/);
+  expect(since).toMatch(/Today is \d{4}-\d\d-\d\d/);
+  expect(since).toContain(`close ${bars.find(({ t }) => t === Date.UTC(2026, 4, 20))!.c.toFixed(2)}`);
+});
+
+it('goes on when the prices cannot be had', async () => {
+  const { backend } = await rig();
+  backend.market.barsFrom = () => Promise.reject(new Error('down'));
+  expect(await backend.ask(asking('So?'))).toMatchObject({ context: { since: null }, end: { type: 'done' } });
+});
+
+it('sends the reading at once, then wait, and stops the model when the client leaves', async () => {
+  const { backend, model } = await rig(() => ({ steps: [never] }));
+  const seen = [];
+  for await (const { type } of eventsOf(await backend.post(first)))
+    if (seen.push(type) && model.requests.length && type === 'wait') break;
+  expect([seen[0], seen.at(-1)]).toEqual(['reading', 'wait']);
+  await model.requests[0].closed;
+});
+
+it('ends open replies with an error when it closes', async () => {
+  const { backend } = await rig(() => ({ steps: ['A start. ', never] }));
+  const events = eventsOf(await backend.post(first));
+  while ((await events.next()).value.type !== 'text');
+  await backend.close();
+  expect((await readReply(events)).events).toEqual([
+    { type: 'error', message: 'The backend is shutting down', retryable: true },
+  ]);
+});
+
+it('crosses none of 200 replies that are open at once', async () => {
+  const names = Array.from({ length: 200 }, (_, i) => `client${i}`);
+  let release;
+  const allOpen = new Promise((resolve) => (release = resolve));
+  const { backend, model } = await rig(({ prompt }) => {
+    if (model.requests.length === names.length) release();
+    const [name] = /client\d+/.exec(prompt)!;
+    return { steps: [`Hello ${name}. `, allOpen, `Bye ${name}.`] };
+  });
+  const replies = await Promise.all(names.map((name) => backend.ask(asking(`Greet ${name}`))));
+  expect(replies.map(({ text }) => text)).toEqual(names.map((name) => `Hello ${name}. Bye ${name}.`));
+});
