@@ -4,9 +4,9 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { WEB_APP_DIR } from '../paths.ts';
 
-// The browser itself then holds the app to its promise of contacting no other host.
+// The browser itself then holds the app to its promise of contacting no other host. Zod compiles its checks with eval.
 const CONTENT_POLICY =
-  "default-src 'self'; img-src 'self' data: blob:; style-src 'self' 'unsafe-inline'; frame-ancestors 'none'";
+  "default-src 'self'; script-src 'self' 'unsafe-eval'; img-src 'self' data: blob:; style-src 'self' 'unsafe-inline'; frame-ancestors 'none'";
 
 /** Serves the web build where there is one. Any page address gets the app, which routes it. */
 export async function addWebApp(app: FastifyInstance): Promise<void> {

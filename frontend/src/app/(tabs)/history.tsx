@@ -1,1 +1,1 @@
-export { HistoryTab as default } from '@/features/history/HistoryTab';
+export { HistoryTab as default } from '@/features/shell/later-screens';

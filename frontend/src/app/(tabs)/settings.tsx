@@ -1,1 +1,1 @@
-export { SettingsTab as default } from '@/features/settings/SettingsTab';
+export { SettingsTab as default } from '@/features/shell/later-screens';

@@ -1,1 +1,1 @@
-export { ChartScreen as default } from '@/features/chart/ChartScreen';
+export { ChartScreen as default } from '@/features/shell/later-screens';

@@ -1,1 +1,1 @@
-export { SnapshotScreen as default } from '@/features/chat/SnapshotScreen';
+export { SnapshotScreen as default } from '@/features/shell/later-screens';

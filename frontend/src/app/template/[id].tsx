@@ -1,1 +1,1 @@
-export { TemplateEditor as default } from '@/features/templates/TemplateEditor';
+export { TemplateEditor as default } from '@/features/shell/later-screens';

@@ -33,8 +33,8 @@ export function ThreadView({ id, basis, reading, turnIds, matchId }: Props) {
   // A lone analysis is read from its chart downward. A longer thread opens where the user left off.
   const leftOffAt = idsOnOpening.length > 1 ? idsOnOpening.at(-1) : undefined;
   const { shownIds, hasEarlier, hasLater, showEarlier, showLater, showEnd } = useTurnWindow(id, turnIds, matchId);
-  const { placed, content, holdAt, turnRef, scrollerProps } = useThreadScroll(
-    matchId ? { turnId: matchId } : leftOffAt ? 'end' : 'top',
+  const { viewport, content, holdAt, turnRef, scrollerProps } = useThreadScroll(
+    matchId ? { turnId: matchId } : leftOffAt ? 'end' : undefined,
     shownIds,
   );
 
@@ -54,41 +54,43 @@ export function ThreadView({ id, basis, reading, turnIds, matchId }: Props) {
 
   const sinceCard = resumed && basis && reading && <SinceCard basis={basis} reading={reading} />;
   return (
-    <ScrollView
-      testID="thread"
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="interactive"
-      {...scrollerProps}
-    >
-      {shownIds && (
-        <View ref={content} collapsable={false} style={[pageContent, styles.content, !placed && styles.unplaced]}>
-          {hasEarlier ? (
-            <Action label="Show earlier messages" icon="chevronUp" onPress={showEarlier} />
-          ) : (
-            basis && <SnapshotPreview id={id} snapshot={basis.snapshot} reading={reading} />
-          )}
-          {!leftOffAt && sinceCard}
-          {shownIds.map((turnId) => (
-            <Fragment key={turnId}>
-              <View ref={turnRef(turnId)} collapsable={false} style={turnId === matchId && styles.match}>
-                <TurnView conversationId={id} id={turnId} basis={basis} reading={reading} />
-              </View>
-              {turnId === leftOffAt && sinceCard}
-            </Fragment>
-          ))}
-          {hasLater ? (
-            <Action label="Show later messages" icon="chevronDown" onPress={showLater} />
-          ) : (
-            basis && <Suggestions id={id} resumed={resumed} />
-          )}
-        </View>
-      )}
-    </ScrollView>
+    <View ref={viewport} collapsable={false} style={styles.viewport}>
+      <ScrollView
+        testID="thread"
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        {...scrollerProps}
+      >
+        {shownIds && (
+          <View ref={content} collapsable={false} style={[pageContent, styles.content]}>
+            {hasEarlier ? (
+              <Action label="Show earlier messages" icon="chevronUp" onPress={showEarlier} />
+            ) : (
+              basis && <SnapshotPreview id={id} snapshot={basis.snapshot} reading={reading} />
+            )}
+            {!leftOffAt && sinceCard}
+            {shownIds.map((turnId) => (
+              <Fragment key={turnId}>
+                <View ref={turnRef(turnId)} collapsable={false} style={turnId === matchId && styles.match}>
+                  <TurnView conversationId={id} id={turnId} basis={basis} reading={reading} />
+                </View>
+                {turnId === leftOffAt && sinceCard}
+              </Fragment>
+            ))}
+            {hasLater ? (
+              <Action label="Show later messages" icon="chevronDown" onPress={showLater} />
+            ) : (
+              basis && <Suggestions id={id} resumed={resumed} />
+            )}
+          </View>
+        )}
+      </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  viewport: { flex: 1 },
   content: { gap: space.lg },
-  unplaced: { opacity: 0 },
   match: { marginLeft: -10, paddingLeft: 7, borderLeftWidth: 3, borderColor: color.action },
 });

@@ -3,12 +3,12 @@ import { DarkTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ConfirmationHost } from '@/components/ui/Confirmation';
 import { NoticeHost } from '@/components/ui/NoticeHost';
 import { FONT_FILES } from '@/constants/fonts';
 import { color } from '@/constants/tokens';
 import { watchConnection } from '@/services/connection';
+import { GestureRoot } from './later-screens';
 import { loadStoredState } from './start-up';
 
 void SplashScreen.preventAutoHideAsync();
@@ -30,14 +30,14 @@ export function Shell() {
   }, [ready]);
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureRoot style={styles.root}>
       <StatusBar style="light" />
       <ThemeProvider value={NAVIGATION_THEME}>
         {ready && <Stack screenOptions={{ headerShown: false }} />}
       </ThemeProvider>
       <ConfirmationHost />
       <NoticeHost />
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -23,7 +23,9 @@ export function marksOf(reading: Reading | undefined, splitFactor = 1): PriceMar
   const marks: PriceMark[] = [
     { kind: 'target', price: reading.target },
     { kind: 'invalidation', price: reading.invalidation },
-    ...reading.levels.map(({ price }): PriceMark => ({ kind: 'level', price })),
+    ...reading.levels
+      .filter(({ price }) => price !== reading.target && price !== reading.invalidation)
+      .map(({ price }): PriceMark => ({ kind: 'level', price })),
   ];
   return marks.map(({ kind, price }) => ({ kind, price: price / splitFactor }));
 }

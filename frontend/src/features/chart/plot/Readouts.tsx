@@ -11,6 +11,8 @@ import type { Scene } from './scene';
 import type { Camera, Point } from './use-camera';
 import { ageAtX, clamp } from './viewport';
 
+const ENTRY_GAP = '\u00A0'.repeat(4);
+
 function Legends({ frame, index }: { frame: Frame; index: number }) {
   return frame.panes.map((pane, order) => (
     <View
@@ -22,7 +24,7 @@ function Legends({ frame, index }: { frame: Frame; index: number }) {
         <Text key={row} {...PLOT_TEXT} style={plotStyles.text}>
           {line.map(({ text, ink }, place) => (
             <Text key={place} style={{ color: ink }}>
-              {`${place ? '   ' : ''}${text}`}
+              {place ? ENTRY_GAP + text : text}
             </Text>
           ))}
         </Text>

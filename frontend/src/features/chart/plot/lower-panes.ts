@@ -5,7 +5,7 @@ import { legendEntry, type Pane, type PlotData } from './pane';
 import { lineShape, type Pen, type Shape } from './pen';
 import { decimalsOf, multiplesWithin, roundStep } from './ticks';
 
-const TICK_SPACING = 16;
+const TICK_SPACING = 14;
 
 function barShapes(pen: Pen, values: ArrayLike<number>, rose: (index: number) => boolean): Shape[] {
   const [rising, falling] = pen.strokes(undefined, values, rose);

@@ -30,9 +30,11 @@ export function createPen({ first, last, width, slot, x, y }: Sheet) {
   const yUnits = (value: number) => Math.round(y(value) * UNITS_PER_POINT);
   const right = Math.round(width * UNITS_PER_POINT);
 
-  function points(values: Values): number[] {
+  function points(values: Values, step = 1): number[] {
     const pairs: number[] = [];
-    for (let i = first; i <= last; i++) if (!Number.isNaN(values[i])) pairs.push(xs[i - first], yUnits(values[i]));
+    for (let i = step > 0 ? first : last; i >= first && i <= last; i += step) {
+      if (!Number.isNaN(values[i])) pairs.push(xs[i - first], yUnits(values[i]));
+    }
     return pairs;
   }
 
@@ -45,12 +47,11 @@ export function createPen({ first, last, width, slot, x, y }: Sheet) {
       return pairs.length > 2 ? `M${pairs.join(' ')}` : '';
     },
 
-    /** The area between two lines. */
-    band(upper: Values, lower: Values): string {
-      const pairs = points(upper);
-      const back = points(lower);
-      for (let i = back.length - 2; i >= 0; i -= 2) pairs.push(back[i], back[i + 1]);
-      return pairs.length > 4 ? `M${pairs.join(' ')}Z` : '';
+    /** Two lines, and the area between them. */
+    band(upper: Values, lower: Values): { edges: string; area: string } {
+      const out = points(upper).join(' ');
+      const home = points(lower, -1).join(' ');
+      return out ? { edges: `M${out}M${home}`, area: `M${out} ${home}Z` } : { edges: '', area: '' };
     },
 
     /** One upright stroke a candle, from `from` (or zero) to `to`, parted into those that rose and those that fell. */

@@ -57,17 +57,15 @@ export function pricePane({ candles, series, config, marks = [], analysedAt }: P
     shapes(pen, height) {
       const [risingWicks, fallingWicks] = pen.strokes(l, h, rose);
       const [risingBodies, fallingBodies] = pen.strokes(o, c, rose);
+      const band = bbUpper && bbLower && pen.band(bbUpper, bbLower);
+      // The middle band is the average of the same period, where that is drawn anyway.
+      const middle = bbMiddle && !series[`sma${config.bbPeriod}`] ? pen.line(bbMiddle) : '';
       return [
-        ...(bbUpper && bbMiddle && bbLower
-          ? [
-              { ...lineShape('bands', pen.band(bbUpper, bbLower), chartColor.bands, 0.75), fill: chartColor.bandFill },
-              // The middle band is the average of the same period, where that is drawn anyway.
-              lineShape('bbMiddle', series[`sma${config.bbPeriod}`] ? '' : pen.line(bbMiddle), chartColor.bands, 0.75),
-            ]
-          : []),
+        { id: 'bandArea', d: band?.area ?? '', fill: chartColor.bandFill },
+        lineShape('bands', (band?.edges ?? '') + middle, chartColor.bands, 0.75),
         ...markKinds.map((kind) =>
           kind === 'level'
-            ? lineShape(kind, pen.rules(pricesOf(kind)), MARKS[kind].line, 0.75)
+            ? lineShape(kind, pen.rules(pricesOf(kind)), `${MARKS[kind].line}99`, 0.75)
             : dashedShape(kind, pen.rules(pricesOf(kind)), MARKS[kind].line),
         ),
         dashedShape(

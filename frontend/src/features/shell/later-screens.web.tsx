@@ -1,0 +1,58 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { create } from 'zustand';
+import { Page, pageContent } from '@/components/ui/Page';
+import { FailurePanel, LoadingBlock } from '@/components/ui/Placeholders';
+import { useDirectories } from '@/features/markets/listing-store';
+import type * as Screens from './later-screens';
+
+// One chunk rather than one a route: the bundler loads whatever two chunks share with the first screen, and that
+// would be the animation and gesture libraries. It also leaves every screen ready for when the network goes.
+
+const useChunk = create<{ screens?: typeof Screens; failed?: boolean }>(() => ({}));
+
+function fetchChunk(): void {
+  import('./later-screens.tsx').then(
+    (screens) => useChunk.setState({ screens }),
+    () => useChunk.setState({ failed: true }),
+  );
+}
+
+const stopWaiting = useDirectories.subscribe(({ NASDAQ }) => {
+  if (!NASDAQ.listings) return;
+  stopWaiting();
+  setTimeout(fetchChunk, 100);
+});
+
+function later(name: Exclude<keyof typeof Screens, 'GestureRoot'>) {
+  return function LaterScreen() {
+    const { screens, failed } = useChunk();
+    useEffect(fetchChunk, []);
+    const Screen = screens?.[name];
+    if (Screen) return <Screen />;
+    return (
+      <Page title=" ">
+        <View style={pageContent}>
+          {failed ? (
+            <FailurePanel
+              title="This page could not be loaded"
+              detail="The server could not be reached."
+              onRetry={() => location.reload()}
+            />
+          ) : (
+            <LoadingBlock label="Loading" height={320} />
+          )}
+        </View>
+      </Page>
+    );
+  };
+}
+
+/** Gestures need no root view in a browser. */
+export const GestureRoot = View;
+export const ChartScreen = later('ChartScreen');
+export const ChatScreen = later('ChatScreen');
+export const SnapshotScreen = later('SnapshotScreen');
+export const HistoryTab = later('HistoryTab');
+export const SettingsTab = later('SettingsTab');
+export const TemplateEditor = later('TemplateEditor');
