@@ -1,5 +1,5 @@
 import type { Divergence, Interval } from '../contract/index.ts';
-import { formatDollars, formatPrice, formatWhen } from '../format/index.ts';
+import { formatDollars, formatPrice, formatWhen, priceDecimals } from '../format/index.ts';
 import { GROUP_LABELS } from '../indicators/index.ts';
 import { biasOf, bySide, extreme, type Chart } from './chart.ts';
 import { SIDES } from './swings.ts';
@@ -37,7 +37,8 @@ export function findDivergences(chart: Chart): Divergence[] {
 export function describeDivergence({ indicator, bias, from, to }: Divergence, interval: Interval): string {
   const side = bias === 'bullish' ? 1 : -1;
   const name = GROUP_LABELS[indicator];
-  const [before, after] = [from, to].map(({ value }) => formatPrice(value, indicator === 'rsi' ? 1 : undefined));
+  const decimals = indicator === 'rsi' ? 1 : priceDecimals(from.value);
+  const [before, after] = [from, to].map(({ value }) => formatPrice(value, decimals));
   const [earlier, later] = [from, to].map(({ t, price }) => `${formatDollars(price)} ${formatWhen(t, interval)}`);
   return `${bySide(side, 'Bullish', 'Bearish')} ${name} divergence: price made a ${bySide(side, 'lower low', 'higher high')} (${earlier}, then ${later}) while ${name} ${bySide(side, 'rose', 'fell')} from ${before} to ${after}.`;
 }

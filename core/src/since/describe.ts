@@ -5,6 +5,11 @@ import { splitTerms } from './price-basis.ts';
 /** More than rounding can explain, even on a price of $1. */
 const VISIBLE_ADJUSTMENT = 0.006;
 
+/** A price of the snapshot's, with what it comes to today if the stock has split. */
+export function formatAcrossSplit(price: number, splitFactor: number): string {
+  return formatDollars(price) + (splitFactor === 1 ? '' : ` (${formatDollars(price / splitFactor)} after the split)`);
+}
+
 function describeMove({ candles, lastClose, lastT, change, splitFactor }: Since, close: number, snapshot: Snapshot) {
   const { interval } = snapshot;
   const now = `${formatDollars(lastClose)} ${formatWhen(lastT, interval)}`;
@@ -13,7 +18,7 @@ function describeMove({ candles, lastClose, lastT, change, splitFactor }: Since,
     candles === 0
       ? `Later in the same ${PERIOD_NOUN[interval]} as the analysis`
       : `In the ${formatSpan(candles, interval)} since the analysis`;
-  const from = `${formatDollars(close)}${splitFactor === 1 ? '' : ` (${formatDollars(close / splitFactor)} after the split)`}`;
+  const from = formatAcrossSplit(close, splitFactor);
   return `${elapsed}, ${snapshot.ticker} moved ${formatMove(change)}, from ${from} to ${now}.`;
 }
 
@@ -42,8 +47,7 @@ export function describeSince(since: Since, snapshot: Snapshot, reading: Reading
   const { interval, candles } = snapshot;
   const close = candles.c[candles.c.length - 1];
   const outcome = (name: string, price: number, verb: string, inTime: number | null, late: number | null) => {
-    const today = since.splitFactor === 1 ? '' : ` (${formatDollars(price / since.splitFactor)} after the split)`;
-    const level = `The ${name} of ${formatDollars(price)}${today}`;
+    const level = `The ${name} of ${formatAcrossSplit(price, since.splitFactor)}`;
     if (inTime !== null) return `${level} was ${verb} ${formatWhen(inTime, interval)}.`;
     if (late !== null) return `${level} was not ${verb} within the horizon, only later, ${formatWhen(late, interval)}.`;
     return since.horizonPassed ? `${level} was not ${verb}.` : `${level} has not been ${verb} so far.`;

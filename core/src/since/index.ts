@@ -1,2 +1,2 @@
 export { computeSince } from './compute.ts';
-export { describeSince } from './describe.ts';
+export { describeSince, formatAcrossSplit } from './describe.ts';

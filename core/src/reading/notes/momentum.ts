@@ -1,4 +1,4 @@
-import { formatPrice } from '../../format/index.ts';
+import { formatPrice, priceDecimals } from '../../format/index.ts';
 import { findAlertEvents } from '../../indicators/index.ts';
 import { bySide, latest, type Chart, type Note } from '../chart.ts';
 
@@ -45,7 +45,8 @@ export function macdNotes(chart: Chart): Note[] {
   const notes: Note[] = [];
   if (histogram && signal !== undefined) {
     const alert = lastAlert(chart, 'macd');
-    const text = `MACD (${formatPrice(line)}) is ${bySide(histogram, 'above', 'below')} its signal line (${formatPrice(signal)})${alert ? `, after crossing ${chart.when(alert.index)}` : ''}: momentum points ${bySide(histogram, 'up', 'down')}.`;
+    const decimals = priceDecimals(Math.abs(histogram) < 0.01 ? 0 : line);
+    const text = `MACD (${formatPrice(line, decimals)}) is ${bySide(histogram, 'above', 'below')} its signal line (${formatPrice(signal, decimals)})${alert ? `, after crossing ${chart.when(alert.index)}` : ''}: momentum points ${bySide(histogram, 'up', 'down')}.`;
     notes.push({ weight: 0.8 * Math.sign(histogram), text });
   }
   const text = `MACD is ${bySide(line, 'above', 'below')} zero, so recent prices are ${bySide(line, 'higher', 'lower')} than older ones.`;

@@ -3,6 +3,9 @@ import { formatDollars, formatMove, formatSpan, formatWhen, PERIOD_NOUN } from '
 import { describeDivergence, INDICATOR_NOTES, trendNote } from '@chart-analyzer/core/reading';
 import { boldPrice, bullets, formatShare, priceAndMove, type Blocks, type Desk } from '../desk.ts';
 
+export const CANDLE_LESSON =
+  'Each candle is one period of trading. Its body runs from the open to the close, and its thin wicks reach to the high and the low.';
+
 const PATTERN_LESSONS: [name: RegExp, lesson: string][] = [
   [/double[ -]top/i, 'A double top is two failures at about one price, a hint that a rise is ending.'],
   [/double[ -]bottom/i, 'A double bottom is two bounces from about one price, a hint that a fall is ending.'],

@@ -1,5 +1,6 @@
 import { formatChance, formatDollars, formatWhen } from '@chart-analyzer/core/format';
 import { bySide, touchChance } from '@chart-analyzer/core/reading';
+import { formatAcrossSplit } from '@chart-analyzer/core/since';
 import { findFigures } from '../../check/figures.ts';
 import { laterChart } from '../../later-chart.ts';
 import { boldPrice, formatShare, type Blocks, type Desk } from '../desk.ts';
@@ -13,19 +14,23 @@ const PRICE_LIKE = 3;
 /** The odds were fitted on ordinary distances, so rarer ones are only bounded. */
 const RARE = 0.05;
 
-/** The numbers in a text that can be prices of this stock. In "from 150 to 155", only the second. */
-export function pricesIn({ chart }: Desk, text: string): number[] {
-  return findFigures(text)
-    .filter(({ at, end, value, unit }) => {
-      const plausible = Math.abs(Math.log(value / chart.close)) < Math.log(unit === '$' ? PRICE_LIKE ** 2 : PRICE_LIKE);
-      return (
-        plausible &&
-        unit !== '%' &&
-        !COUNTS_SOMETHING.test(text.slice(end)) &&
-        !NAMES_SOMETHING.test(text.slice(Math.max(0, at - 16), at))
-      );
-    })
-    .map(({ value }) => value);
+/**
+ * The numbers in a text that can be prices of this stock, in the snapshot's terms. After a split, each is taken on
+ * the basis that it lies nearer to. In "from 150 to 155", only the second counts.
+ */
+export function pricesIn({ chart, since }: Desk, text: string): number[] {
+  const distance = (price: number) => Math.abs(Math.log(price / chart.close));
+  return findFigures(text).flatMap(({ at, end, value, unit }) => {
+    const before = text.slice(Math.max(0, at - 16), at);
+    if (unit === '%' || COUNTS_SOMETHING.test(text.slice(end)) || NAMES_SOMETHING.test(before)) return [];
+    const beforeSplit = value * (since?.splitFactor ?? 1);
+    const price = distance(beforeSplit) < distance(value) ? beforeSplit : value;
+    return distance(price) < Math.log(unit === '$' ? PRICE_LIKE ** 2 : PRICE_LIKE) ? price : [];
+  });
+}
+
+export function onBothBases({ since }: Desk, price: number): string {
+  return formatAcrossSplit(price, since?.splitFactor ?? 1);
 }
 
 /** "3.1% below the analysed close of $160.00". */
@@ -51,9 +56,9 @@ export function touchSince(desk: Desk, price: number): string | undefined {
   if (!later || !desk.since) return;
   const quoted = price / desk.since.splitFactor;
   const t = later.t.find((_, i) => (price > desk.chart.close ? later.h[i] >= quoted : later.l[i] <= quoted));
-  const level = `${formatDollars(price)}${quoted === price ? '' : ` (${formatDollars(quoted)} after the split)`}`;
+  const level = onBothBases(desk, price);
   return t === undefined
-    ? `No candle since the analysis has touched ${level}.`
+    ? `No later candle has touched ${level}.`
     : `After the analysis, price first touched ${level} ${formatWhen(t, desk.chart.interval)}.`;
 }
 

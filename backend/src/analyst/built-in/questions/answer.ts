@@ -1,25 +1,17 @@
-import { joinWords } from '@chart-analyzer/core/reading';
 import { termsOf } from '../../terms.ts';
 import { bullets, heading, type Blocks, type Desk } from '../desk.ts';
 import { lastPrice } from '../prose/chart.ts';
-import { namedDates, staleness } from '../prose/history.ts';
 import { allIndicators } from '../prose/indicators.ts';
-import { aboutPrice, pricesIn } from '../prose/prices.ts';
+import { staleness } from '../prose/since.ts';
 import { quickOutlook } from '../templates.ts';
 import { clausesOf, type Clause } from './clauses.ts';
+import { answerFromChart, answerRemark, type Part } from './from-chart.ts';
+import { answerFromMemory } from './from-memory.ts';
 import { quoted } from './memory.ts';
 import { weighStatement } from './position.ts';
-import { answerFromMemory } from './recollection.ts';
-import { LOOSE_SUBJECTS, OUT_OF_REACH, SINCE, SUBJECTS, type Subject } from './subjects.ts';
-
-/** One thing answered. It has a title where it speaks of the chart as it was analysed. */
-interface Part {
-  title?: string;
-  blocks: Blocks;
-}
+import { SINCE } from './subjects.ts';
 
 const MOST_CLAUSES = 24;
-const MOST_PRICES = 3;
 const WHO_I_AM = 'I am the built-in analyst. I work by fixed rules and am not a language model';
 const ABILITIES = bullets([
   'the target, the confidence, the risks and what would change the view',
@@ -39,48 +31,12 @@ const SMALL_TALK: [RegExp, Blocks][] = [
 ];
 /** "Is that OK?" adds nothing to the statement before it. */
 const IDLE =
-  /\b(?:good|fine|sensible|reasonable|right|wise|smart|enough|too|tight|bad|idea|sense|make|makes|mean|means|so|then|thoughts)\b/gi;
+  /^(?:you are|act as|keep it) .*|\b(?:good|fine|sensible|reasonable|right|wise|smart|enough|too|tight|bad|idea|sense|make|makes|mean|means|so|then|thoughts)\b/gi;
 
-function subjectsIn(text: string, subjects: Subject[]): Subject[] {
-  let rest = text;
-  const found = subjects.flatMap((subject) => {
-    const at = rest.search(subject.words);
-    rest = rest.replace(subject.words, (words) => (/^momentum$/i.test(words) ? words : '#'.repeat(words.length)));
-    return at < 0 ? [] : { subject, at };
-  });
-  return found.sort((a, b) => a.at - b.at).map(({ subject }) => subject);
-}
-
-function answerFromChart(desk: Desk, text: string): Part[] {
-  let rest = text;
-  const declined = OUT_OF_REACH.flatMap(([words, reason]) => {
-    const asked = rest.match(words);
-    rest = rest.replace(words, '#');
-    return asked ? { blocks: [`I cannot help with ${joinWords([...new Set(asked)].map(quoted))}: ${reason}.`] } : [];
-  });
-  const dates = namedDates(desk, text);
-  const prices = dates.length > 0 ? [] : pricesIn(desk, text).slice(0, MOST_PRICES);
-  const named = subjectsIn(rest, SUBJECTS);
-  const loose = named.length + declined.length + prices.length > 0 ? [] : subjectsIn(rest, LOOSE_SUBJECTS).slice(0, 1);
-  const isOneDate = dates.length > 0 && !dates.join().includes('Highest price');
-  const subjects = [...named, ...loose].filter(({ yieldsToDate, title }) => {
-    if (prices.length > 0 && ['Confidence', 'Forecast'].includes(title)) return false;
-    return !(
-      yieldsToDate &&
-      dates.length > 0 &&
-      (isOneDate || !['RSI', 'MACD', 'SMA', 'Bollinger Bands'].includes(title))
-    );
-  });
-  return [
-    ...(dates.length > 0 ? [{ blocks: dates }] : []),
-    ...prices.map((price) => ({ blocks: aboutPrice(desk, price) })),
-    ...subjects.map((subject) => ({ title: subject.title, blocks: subject.answer(desk, text) })),
-    ...declined,
-  ];
-}
-
-function answerClause(desk: Desk, { text, isStatement }: Clause): Part[] {
-  if (isStatement) return [{ blocks: [`Noted: ${quoted(text)}`, ...weighStatement(desk, text)] }];
+function answerClause(desk: Desk, { text, isStatement, tells }: Clause): Part[] {
+  const weighed = tells ? weighStatement(desk, text).filter(Boolean) : [];
+  if (isStatement) return [{ blocks: [`Noted: ${quoted(text)}`, ...weighed] }, ...answerRemark(desk, text)];
+  if (weighed.length > 0) return [{ blocks: weighed }];
   const { blocks, rest } = answerFromMemory(desk, text);
   return [...(blocks.length > 0 ? [{ blocks }] : []), ...answerFromChart(desk, rest)];
 }
@@ -100,7 +56,7 @@ function answerAll(desk: Desk, clauses: Clause[]) {
     titled.length > 1
       ? [...untitled, ...titled.flatMap(({ title = '', blocks }) => [heading(title), ...blocks])]
       : parts.flatMap((part) => part.blocks);
-  const beyond = unanswered.length > 0 && `I cannot answer ${quoted(unanswered.join(' '))}. ${WHO_I_AM}.`;
+  const beyond = unanswered.length > 0 && `This part is beyond me: ${quoted(unanswered.join(' '))} ${WHO_I_AM}.`;
   return { blocks, beyond, titles: titled.map(({ title }) => title) };
 }
 
@@ -114,9 +70,9 @@ export function answerFollowUp(desk: Desk, message: string): Blocks {
 
 /** A prompt is a list of requests even where it says "I", and gets the general reading if none can be met. */
 export function answerCustomPrompt(desk: Desk): Blocks {
-  const clauses = clausesOf(desk.prompt).map(({ text, isStatement }) => ({
-    text,
-    isStatement: isStatement && weighStatement(desk, text).some(Boolean),
+  const clauses = clausesOf(desk.prompt).map((clause) => ({
+    ...clause,
+    isStatement: clause.isStatement && answerFromChart(desk, clause.text).every(({ title }) => !title),
   }));
   const { blocks, beyond, titles } = answerAll(desk, clauses);
   if (titles.length > 0) return [lastPrice(desk), ...blocks, beyond];

@@ -9,6 +9,10 @@ import { clausesOf } from './clauses.ts';
 
 const LONGEST_QUOTE = 500;
 const PERSONAL = new Set(TOPICS.filter(({ personal }) => personal).map(({ name }) => name));
+/** Any wording of these replaces any other: "I'll bail at 145" is a new stop. */
+export const PRICE_TOPICS = ['#stop', '#goal', '#entry'];
+const NEXT_STATEMENT = /(?:,? (?:and|but)|,) (?=(?:my|i)\b)/i;
+export const AMENDED = ' … ';
 const AMENDS =
   /\b(?:actually|instead|correction|scratch that|make (?:that|it)|(?:mov|rais|lower|chang|tighten)\w* (?:it|that))\b/i;
 /** Replies that only repeat the conversation, which would otherwise be recalled in place of the original. */
@@ -35,11 +39,12 @@ function statementsOf({ kind, prompt, messages }: Desk): WireMessage[] {
   const own = messages.slice(0, -1).filter(({ role }) => role === 'user');
   const statements: WireMessage[] = [];
   for (const message of kind === 'custom' ? [{ role: 'user' as const, content: prompt }, ...own] : own) {
-    for (const { text } of clausesOf(message.content).filter(({ isStatement }) => isStatement)) {
-      const amended = AMENDS.test(text) && personalTopics(text).length === 0 && statements.at(-1);
+    const told = clausesOf(message.content).filter(({ tells }) => tells);
+    for (const text of told.flatMap((clause) => clause.text.split(NEXT_STATEMENT))) {
+      const amended = AMENDS.test(text) && /\d/.test(text) && personalTopics(text).length === 0 && statements.pop();
       statements.push({
         ...message,
-        content: amended ? `${amended.content.slice(-LONGEST_QUOTE / 2)} … ${text}` : text,
+        content: amended ? amended.content.slice(0, LONGEST_QUOTE / 2) + AMENDED + text : text,
       });
     }
   }
@@ -52,6 +57,8 @@ function matching(subject: string, said: WireMessage[]): WireMessage[] {
   if (best === undefined) return [];
   const wanted = termsOf(subject);
   const shared = termsOf(said[best].content).filter((term) => wanted.includes(term));
+  // A personal topic is too broad to match by itself: "losses" in a lesson on RSI is not the main risk.
+  if (shared.every((term) => PERSONAL.has(term))) return [];
   return said.filter(({ content }) => {
     const terms = termsOf(content);
     return shared.every((term) => terms.includes(term));
@@ -70,10 +77,12 @@ export function recallStatements(desk: Desk, question: string): WireMessage[] {
   const subject = question.replace(ONLY_POINTS_BACK, '');
   const statements = statementsOf(desk);
   if (termsOf(subject).length === 0) return statements.slice(-3);
-  const topicsOf = new Map(statements.map((statement) => [statement, personalTopics(statement.content)]));
-  const byTopic = personalTopics(subject).flatMap((topic) =>
-    standing(statements.filter((statement) => topicsOf.get(statement)?.includes(topic))),
-  );
+  const words = termsOf(subject).filter((term) => !term.startsWith('#'));
+  const byTopic = personalTopics(subject).flatMap((topic) => {
+    const onTopic = statements.filter(({ content }) => termsOf(content).includes(topic));
+    const inSameWords = onTopic.filter(({ content }) => termsOf(content).some((term) => words.includes(term)));
+    return standing(PRICE_TOPICS.includes(topic) || inSameWords.length === 0 ? onTopic : inSameWords);
+  });
   return byTopic.length > 0 ? [...new Set(byTopic)] : standing(matching(subject, statements));
 }
 

@@ -1,28 +1,29 @@
-import type { IndicatorGroup } from '@chart-analyzer/core/contract';
+import { INDICATOR_GROUPS, type IndicatorGroup } from '@chart-analyzer/core/contract';
 import { GROUP_LABELS } from '@chart-analyzer/core/indicators';
 import type { Blocks, Desk } from '../desk.ts';
 import * as call from '../prose/call.ts';
-import { divergences, lastPrice, levels, patterns, trend, volatility } from '../prose/chart.ts';
-import { sinceThen, stretch } from '../prose/history.ts';
+import { CANDLE_LESSON, divergences, lastPrice, levels, patterns, trend, volatility } from '../prose/chart.ts';
+import { stretch } from '../prose/dates.ts';
 import { allIndicators, askedIndicator } from '../prose/indicators.ts';
+import { sinceThen } from '../prose/since.ts';
 import { quickOutlook } from '../templates.ts';
+import { anyOf } from './any-of.ts';
 
 export interface Subject {
   title: string;
   words: RegExp;
   answer(desk: Desk, question: string): Blocks;
-  /** Set where a date in the question is answered better by that date's candle. */
-  yieldsToDate?: true;
+  /** Set where a date or a price in the question is the better thing to answer about. */
+  yieldsTo?: 'date' | 'price';
+  groups?: readonly IndicatorGroup[];
 }
-
-const anyOf = (alternatives: string) => new RegExp(String.raw`\b(?:${alternatives.replace(/\n\s*/g, '|')})\b`, 'gi');
 
 function indicator(group: IndicatorGroup, words: string): Subject {
   const answer = (desk: Desk, question: string) => askedIndicator(desk, group, question);
-  return { title: GROUP_LABELS[group], words: anyOf(words), answer, yieldsToDate: true };
+  return { title: GROUP_LABELS[group], words: anyOf(words), answer, yieldsTo: 'date', groups: [group] };
 }
 
-const MARKER = String.raw`(?:the |your |that |its |our )?(?:price )?(?:target|invalidation(?: level)?|goal|stop)`;
+const MARKER = String.raw`(?:the |your |that |its |our )?(?:price )?(?:target|invalidation(?: level)?|goal|stop|price(?= you))`;
 const TOUCHED = String.raw`(?:hit|reach(?:ed)?|touch(?:ed)?|met|meet|triggered|breached|achieved?|(?:get|got|make it|made it) to)`;
 
 export const SINCE: Subject = {
@@ -30,12 +31,12 @@ export const SINCE: Subject = {
   words:
     anyOf(String.raw`(?:did|has|have|had|was|were|whether|if)\b.{0,30}?(?:${TOUCHED} ${MARKER}|${MARKER} (?:\w+ ){0,2}${TOUCHED})(?: or ${MARKER})?
     ^${MARKER} ${TOUCHED}|(?:did|has)\b.{0,20}(?:get|got|make it|made it) there|(?:was|been|got|get|we) (?:\w+ ){0,2}(?:invalidated|stopped out)
-    (?:\w+ ){0,3}since(?: then| (?:the|your|that) \w+)?|afterwards?|after that|in the meantime|what(?:'s| has)? (?:happened|changed)|what's new|updates?|catch me up
+    (?:\w+ ){0,3}since(?: then| (?:the|your|that) \w+)?|afterwards?|after that|in the meantime|what(?:'s| has)? (?:happened|changed)|what's new|updates?|catch me up|where (?:are we|do we stand|does it stand)
     (?:were|was) (?:you|it|(?:the|your|that) \w+) (?:right|wrong|correct|accurate)|(?:\w+ ){0,2}(?:play|pan|work|turn)(?:ed|ing)? out|(?:\w+ ){0,2}(?:come|came) true|(?:did|has) (?:it|the call) work(?:ed)?
-    how (?:did|has|is) (?:it|that|(?:the|your) \w+) (?:do|done|go|gone|doing|going|perform\w*|fare\w*|held up|hold up|age\w*)|still (?:valid|stand|hold|apply|good|live|on track)\w*
-    (?:price|trading|is it|it at|are we|stock) (?:at )?(?:right )?(?:now|today)|(?:current|latest|today's) price|horizon (?:passed|over|ended)|expired`),
+    how (?:did|has|is) (?:it|that|(?:the|your) \w+) (?:do|done|go|gone|doing|going|perform\w*|fare\w*|held up|hold up|age\w*)|(?:${MARKER} )?still (?:valid|stand|hold|apply|good|live|on track)\w*
+    (?:price|trading|is it|it at|are we|stock|doing) (?:at )?(?:right )?(?:now|today)|(?:current|latest|today's) price|horizon (?:passed|over|ended)|expired`),
   answer: sinceThen,
-  yieldsToDate: true,
+  yieldsTo: 'date',
 };
 
 /** Tried in order. Each takes its words out of the question, so "signal line" is not also the buy or sell signal. */
@@ -51,7 +52,7 @@ export const SUBJECTS: Subject[] = [
   {
     title: 'Entry, stop and target',
     words: anyOf(
-      String.raw`stop(?:[ -]?loss)?(?: level)?|entry|enter|exit|take profits?|risk\W+(?:to\W+)?reward|reward\W+(?:to\W+)?risk|trad(?:e|ing) (?:plan|idea|setup)|swing trade`,
+      String.raw`stop(?:[ -]?loss)?(?: level)?|entry|enter|exit|take profits?(?: levels?)?|risk\W+(?:to\W+)?reward|reward\W+(?:to\W+)?risk|trad(?:e|ing) (?:plan|idea|setup)|swing trad(?:e|er|ing)`,
     ),
     answer: call.tradeLevels,
   },
@@ -61,7 +62,12 @@ export const SUBJECTS: Subject[] = [
       String.raw`(?:highest|lowest|biggest|largest|heaviest|busiest|best|worst) (?:\w+ )?(?:price|close|point|volume|day|week|month|move|drop|gain|candle|high|low)|highest|lowest|the (?:high|low|peak)|performance|performed|return`,
     ),
     answer: ({ snapshot }) => stretch(snapshot),
-    yieldsToDate: true,
+    yieldsTo: 'date',
+  },
+  {
+    title: 'Candles',
+    words: anyOf(String.raw`(?:what (?:is|are)|what's|read) (?:a |the )?candle(?:stick)?s?(?=\W*$)|wicks?`),
+    answer: () => [CANDLE_LESSON],
   },
   { title: 'Divergences', words: anyOf(String.raw`(?:(?:rsi|macd|bullish|bearish) )*diverg\w+`), answer: divergences },
   indicator(
@@ -69,7 +75,7 @@ export const SUBJECTS: Subject[] = [
     String.raw`(?:golden|death) cross|moving averages?|[sd]?mas?\d*|\d+[ -]?(?:day|week|month|period) (?:average|line)|the (?:20|50|100|200)[ -]?(?:day|week)|the averages`,
   ),
   indicator('macd', String.raw`macd(?: signal)?|signal line|histogram|crossovers?|momentum`),
-  indicator('rsi', String.raw`rsi|relative strength|over-?(?:bought|sold|extended|heated)|stretched|momentum`),
+  indicator('rsi', String.raw`rsi|relative strength|over-?(?:bought|sold|extended|heated)|stretched`),
   indicator('bollinger', String.raw`boll?inger|bands?|bb|squeeze`),
   indicator('volume', String.raw`volumes?|liquidity|turnover`),
   {
@@ -85,17 +91,18 @@ export const SUBJECTS: Subject[] = [
       String.raw`confiden\w+(?: level)?|sure|certain|odds|chances?|probab\w+|(?:how )likely|likelihood|reliable|accura\w+|trust|track record|why (?:only |just )?\d+(?=%)`,
     ),
     answer: call.confidence,
+    yieldsTo: 'price',
   },
   {
     title: 'Support and resistance',
     words: anyOf(
-      String.raw`supports?(?! (?:the|this|that|your))|resist\w+|floor|ceiling|(?<!(?:target|risk) )levels?|bounce|pull ?back`,
+      String.raw`supports?(?! (?:the|this|that|your))|resist\w+|floor|ceiling|(?<!(?:target|risk|that) )levels?|bounce|pull ?back`,
     ),
     answer: levels,
   },
   {
     title: 'Target',
-    words: anyOf(String.raw`targets?|price objective|upside|that (?:price|number|figure)`),
+    words: anyOf(String.raw`targets?|price objective|upside|that (?:price|number|figure|level)`),
     answer: call.whyTarget,
   },
   {
@@ -108,7 +115,7 @@ export const SUBJECTS: Subject[] = [
   {
     title: 'Signal',
     words: anyOf(
-      String.raw`buy(?:ing)?|sell(?:ing)?|hold|go(?:ing)? (?:long|short)|short (?:it|this)|signal|recommend\w*|invest(?:ing|ment)?|get (?:in|out)|(?:should|would) (?:i|you) do|good time|worth it|advice`,
+      String.raw`buy(?:ing)?|sell(?:ing)?|hold(?! up)|go(?:ing)? (?:long|short)|short (?:it|this)|signal|recommend\w*|invest(?:ing|ment)?|get (?:in|out)|(?:should|would|do) (?:i|you) do|verdict|good time|worth it|advice`,
     ),
     answer: call.whetherToTrade,
   },
@@ -121,11 +128,18 @@ export const SUBJECTS: Subject[] = [
   {
     title: 'Forecast',
     words: anyOf(
-      String.raw`forecast\w*|predict\w*|outlook|expect\w*|range|horizon|time ?frame|how (?:long|high|low|far|soon)|direction|bullish|bearish|head(?:ed|ing)|next|tomorrow|go(?:ing)? (?:up|down|higher|lower)|up or down|will (?:\w+ ){1,2}(?:rise|fall|drop|go|be|recover|rally)`,
+      String.raw`forecast\w*|predict\w*|outlook|expect\w*|range|horizon|time ?frame|how (?:long|high|low|soon)|direction|bullish|bearish|head(?:ed|ing)|next|tomorrow|go(?:ing)? (?:up|down|higher|lower)|up or down|will (?:\w+ ){1,2}(?:rise|fall|drop|go|be|recover|rally)`,
     ),
     answer: (desk) => [call.forecast(desk), call.likelyRange(desk), ...call.reasons(desk)],
+    yieldsTo: 'price',
   },
-  { title: 'Indicators', words: anyOf(String.raw`indicators|technicals`), answer: allIndicators, yieldsToDate: true },
+  {
+    title: 'Indicators',
+    words: anyOf(String.raw`indicators|technicals`),
+    answer: allIndicators,
+    yieldsTo: 'date',
+    groups: INDICATOR_GROUPS,
+  },
 ];
 
 /** For a question that names none of the subjects above. */
@@ -133,7 +147,7 @@ export const LOOSE_SUBJECTS: Subject[] = [
   {
     title: 'Reasons',
     words: anyOf(
-      String.raw`^\W*why(?: \w+){0,2}\W*$|why (?:\w+ ){0,4}(?:up|down|think|say)|reason\w*|evidence|how come|how do you know|based on|elaborate|more detail|tell me more`,
+      String.raw`^why(?: \w+){0,2}(?=\W*$)|why (?:\w+ ){0,4}(?:up|down|think|say)|reason\w*|evidence|how come|how do you know|based on|elaborate|more detail|tell me more`,
     ),
     answer: call.reasons,
   },
@@ -141,37 +155,14 @@ export const LOOSE_SUBJECTS: Subject[] = [
     title: 'Price',
     words: anyOf(String.raw`(?:last|the|closing) (?:price|close)|close at|last candle`),
     answer: (desk) => [lastPrice(desk)],
-    yieldsToDate: true,
+    yieldsTo: 'date',
   },
   {
     title: 'Outlook',
     words: anyOf(
-      String.raw`summar\w+|sum (?:it )?up|overview|recap|tl;?dr|bottom line|simpl\w+|plain|eli5|beginner|understand|analy[sz]\w+|opinion|your (?:view|take|call)|thoughts|you think|(?:this|the) chart|going on`,
+      String.raw`summar\w+|sum (?:it )?up|overview|recap|tl;?dr|bottom line|simpl\w+|plain|eli5|like i'?m \w+|explain (?:that|this|it)|beginner|understand|analy[sz]\w+|opinion|your (?:view|take|call)|thoughts|you think|(?:this|the) chart|going on`,
     ),
     answer: quickOutlook,
-    yieldsToDate: true,
+    yieldsTo: 'date',
   },
-];
-
-/** What no rule can answer, with the reason. */
-export const OUT_OF_REACH: [words: RegExp, reason: string][] = [
-  [
-    anyOf(
-      String.raw`news|earnings|revenues?|fundamentals?|valuation|(?:under|over)valued|p/?e(?: ratio)?|dividends?|ceo|insiders?|market cap|balance sheet|fed|inflation|interest rates?|economy|macro\w*|sentiment|options|short interest|tax\w*|compan(?:y|ies)|business|why did (?:\w+ ){1,2}(?:drop|fall|jump|rise|crash|spike|gap)`,
-    ),
-    'I see only this chart, with no news, company figures or wider market',
-  ],
-  [anyOf(String.raw`sector|competitors?|peers?|s&p|other stocks?|portfolio`), 'I see only this one stock'],
-  [
-    anyOf(
-      String.raw`fib\w*(?: retracement)?(?: levels?)?|ichimoku|stochastics?|vwap|adx|obv|emas?|elliott|wyckoff|parabolic|cup and handle|(?:bull|bear) flag|wedges?|pennants?`,
-    ),
-    'it is not among the indicators and patterns that I compute',
-  ],
-  [
-    anyOf(
-      String.raw`in (?:spanish|french|german|italian|portuguese|chinese|japanese|korean|hindi)|translate|poem|haiku|rhyme|joke|pirate|table|json|(?:one|two|three|\d+) (?:words?|sentences?|bullets?)`,
-    ),
-    'I write in fixed English wording',
-  ],
 ];

@@ -1,4 +1,4 @@
-import type { Snapshot } from '@chart-analyzer/core/contract';
+import type { IndicatorGroup, Snapshot } from '@chart-analyzer/core/contract';
 import {
   formatDate,
   formatDollars,
@@ -10,44 +10,41 @@ import {
   PERIOD_NOUN,
 } from '@chart-analyzer/core/format';
 import { describeSeries } from '@chart-analyzer/core/indicators';
-import { describeSince } from '@chart-analyzer/core/since';
 import { laterChart } from '../../later-chart.ts';
 import { namedCandles } from '../../named-dates.ts';
 import { boldPrice, bullets, type Blocks, type Desk } from '../desk.ts';
 
 const MOST_DATES = 6;
+const LOOKS_AHEAD = /\b(?:will|could|can|by|before|going to)\b/i;
 
-export function sinceThen({ since, snapshot, reading, chart, today }: Desk): Blocks {
-  if (!since) {
-    return [
-      `I have no later prices for ${chart.ticker} that I can check against this chart, so I cannot tell what has happened since, or whether the target of ${formatDollars(reading.target)} was reached. The chart ends ${chart.when(chart.last)}, and today is ${formatDate(today.getTime())}.`,
-    ];
-  }
-  const [move, ...outcome] = describeSince(since, snapshot, reading);
-  return [move, bullets(outcome)];
-}
-
-/** Keeps an answer about an old chart from being taken for today's. */
-export function staleness({ since, chart }: Desk): string | undefined {
-  if (!since?.candles) return;
-  const lapsed = since.horizonPassed || since.invalidatedAt !== null || since.targetReachedAt !== null;
-  return `That describes the chart as it was ${chart.when(chart.last)}. Price has since moved ${formatMove(since.change, 1)}, to ${formatDollars(since.lastClose)}${since.splitFactor === 1 ? '' : ' after a split'}${lapsed ? ', and the call has run its course: run a fresh analysis for a current view' : ''}.`;
-}
-
-function oneCandle(
-  { candles: { t, o, h, l, c, v }, indicators, config, interval, ticker, forming }: Snapshot,
-  i: number,
+/** The asked-for indicators over these candles: a value each, or where it began and ended and its extremes. */
+function indicatorValues(
+  { indicators, config, interval }: Snapshot,
+  indexes: number[],
+  groups: IndicatorGroup[],
 ): Blocks {
-  const change = i > 0 ? `, ${formatMove(c[i] / c[i - 1] - 1)} on the ${PERIOD_NOUN[interval]}` : '';
-  const values = Object.entries(indicators).map(([name, series]) => {
+  const lines = Object.entries(indicators).map(([name, series]) => {
     const about = describeSeries(name, config, interval);
-    const value = series[i];
-    if (!about || value === null) return false;
-    return `${about.label}: ${about.group === 'volume' ? formatVolume(value) : formatPrice(value)}`;
+    const values = indexes.flatMap((i) => series[i] ?? []);
+    if (!about || !groups.includes(about.group) || values.length === 0) return false;
+    const [first, last, low, high] = [
+      values[0],
+      values[values.length - 1],
+      Math.min(...values),
+      Math.max(...values),
+    ].map((value) => (about.group === 'volume' ? formatVolume(value) : formatPrice(value)));
+    return `${about.label}: **${last}**${values.length > 1 ? ` at the end, from ${first}, ranging between ${low} and ${high}` : ''}`;
   });
   return [
+    bullets(lines) ||
+      (groups.some((group) => group !== 'volume') && 'I hold no values of that indicator for that time.'),
+  ];
+}
+
+function oneCandle({ candles: { t, o, h, l, c, v }, interval, ticker, forming }: Snapshot, i: number): Blocks {
+  const change = i > 0 ? `, ${formatMove(c[i] / c[i - 1] - 1)} on the ${PERIOD_NOUN[interval]}` : '';
+  return [
     `${ticker} ${forming && i === t.length - 1 ? 'was trading' : 'closed'} at ${boldPrice(c[i])} ${formatWhen(t[i], interval)}${change}. It opened at ${formatDollars(o[i])}, with a high of ${formatDollars(h[i])} and a low of ${formatDollars(l[i])}, on a volume of ${formatVolume(v[i])}.`,
-    bullets(values),
   ];
 }
 
@@ -78,8 +75,9 @@ export function stretch(
   ];
 }
 
-function candlesAt(chart: Snapshot, indexes: number[]): Blocks {
-  return indexes.length === 1 ? oneCandle(chart, indexes[0]) : stretch(chart, indexes);
+function candlesAt(chart: Snapshot, indexes: number[], groups: IndicatorGroup[]): Blocks {
+  const prices = indexes.length === 1 ? oneCandle(chart, indexes[0]) : stretch(chart, indexes);
+  return [...prices, ...indicatorValues(chart, indexes, groups)];
 }
 
 function noCandle({ snapshot, chart }: Desk, time: number): Blocks {
@@ -89,20 +87,29 @@ function noCandle({ snapshot, chart }: Desk, time: number): Blocks {
       `I have no candle for ${formatDate(time)}: this chart starts ${chart.when(0)} and ends ${chart.when(chart.last)}.`,
     ];
   }
-  return [`There was no trading on ${formatDate(time)}. This is the candle before it.`, ...oneCandle(snapshot, before)];
+  return [
+    `The chart has no candle for ${formatDate(time)}. This is the candle before it.`,
+    ...oneCandle(snapshot, before),
+  ];
 }
 
 /** The candles for each date that the text names. Those after the analysis are labelled as such. */
-export function namedDates(desk: Desk, text: string): Blocks {
+export function namedDates(desk: Desk, text: string, groups: IndicatorGroup[]): Blocks {
   const later = laterChart(desk);
+  const isForming = desk.laterBars?.at(-1)?.forming ?? false;
   const afterwards = later ? namedCandles(text, later, desk.today) : [];
   // "Yesterday" is the user's; on a chart with nothing after it, it can only mean the chart's.
   const spans = namedCandles(text, desk.snapshot, later && desk.today).slice(0, MOST_DATES);
   return spans.flatMap(({ phrase, from, indexes }) => {
     const after = afterwards.find((span) => span.phrase === phrase && (span.from === from || indexes.length === 0));
-    const then = indexes.length > 0 ? candlesAt(desk.snapshot, indexes) : [];
+    const then = indexes.length > 0 ? candlesAt(desk.snapshot, indexes, groups) : [];
+    if (from > desk.today.getTime() && LOOKS_AHEAD.test(text)) return [];
     if (later && after?.indexes.length)
-      return [...then, '**After the analysis,** as quoted today:', ...candlesAt(later, after.indexes)];
+      return [
+        ...then,
+        '**After the analysis,** as quoted today:',
+        ...candlesAt({ ...later, forming: isForming }, after.indexes, groups),
+      ];
     return then.length > 0 ? then : noCandle(desk, from);
   });
 }

@@ -4,9 +4,9 @@ import { weighStatement } from './position.ts';
 import { SINCE } from './subjects.ts';
 
 const SAY = String.raw`(?:say|said|tell|told|mention(?:ed)?|write|wrote)`;
-const ASKS_OWN_QUESTION = /\b(?:did i|have i|i) ask(?:ed)?\b|\bmy (?:\w+ )?(?:question|message)/i;
+const ASKS_OWN_QUESTION = /\b(?:did i ask|i asked)\b|\bmy (?:\w+ )?(?:question|message)/i;
 const ASKS_OWN_WORDS = new RegExp(
-  String.raw`\bi (?:\w+ )?${SAY}\b(?<!\b(?:can|should|could|do|would) i \w+)|\b(?:did|have|had) i\b|\bi (?:paid|bought|sold|set|own|hold|have)\b|\b(?:many|much)(?: \w+)? (?:do|am) i\b`,
+  String.raw`(?<!\b(?:can|should|could|do|would) )\bi (?:\w+ )?${SAY}\b|\b(?:did|have|had) i\b|\bremind me\b.*\bi\b|\b(?:many|much)(?: \w+)? (?:do|am) i\b|\bdo i (?:have|own)\b`,
   'i',
 );
 const ASKS_ANALYSTS_WORDS = new RegExp(
@@ -15,26 +15,19 @@ const ASKS_ANALYSTS_WORDS = new RegExp(
 );
 const ASKS_PROFIT =
   /\bam i (?:\w+ ){0,2}(?:profit|up|down|green|red|losing|winning|making|ahead|doing|underwater)\b|\bmy (?:profit|loss|p&l|pnl|gain|return)\b|\bhow(?:'s| is) my (?:position|trade)/i;
-const MINE = /\bmy (?:[\w'-]+ ?){1,2}/gi;
+const MINE = /\b(?:my [\w'-]+(?: loss)?|i (?:paid|bought|sold|set|own|(?:was|am) (?:using|planning|aiming)))\b/gi;
 const SEEKS_ADVICE = /\b(?:should|would|could|suggest|recommend)\b/i;
-const NEVER_SAID =
-  'I can find nothing that you said about that in this conversation. Tell me, and I will keep it in mind.';
+const NEVER_SAID = 'I can find nothing that you said about that in this conversation.';
 
 /** Answers what a question asks about the conversation itself, and returns what is left to answer from the chart. */
 export function answerFromMemory(desk: Desk, question: string): { blocks: Blocks; rest: string } {
   const whole = (blocks: Blocks) => ({ blocks: blocks.length > 0 ? blocks : [NEVER_SAID], rest: '' });
   const recalled = (subject: string) => {
     const statements = recallStatements(desk, subject);
-    const latest = statements.filter(
-      (each, i) =>
-        !statements
-          .slice(i + 1)
-          .some((later) => String(personalTopics(later.content)) === String(personalTopics(each.content))),
-    );
-    return [
-      ...youSaid(statements),
-      ...latest.flatMap(({ content }) => weighStatement(desk, content, personalTopics(subject))),
-    ];
+    const topics = personalTopics(subject);
+    // Of a stop and the later word that it was removed, only the later is weighed.
+    const weighed = topics.length > 1 ? statements : statements.slice(-1);
+    return [...youSaid(statements), ...weighed.flatMap(({ content }) => weighStatement(desk, content, topics))];
   };
 
   if (desk.messages.length === 0) return { blocks: [], rest: question };
@@ -47,14 +40,15 @@ export function answerFromMemory(desk: Desk, question: string): { blocks: Blocks
   }
   if (ASKS_PROFIT.test(question)) return whole(recalled('entry'));
 
-  const [outcome = ''] = question.replace(MINE, '#').match(SINCE.words) ?? [];
   const ownWords = ASKS_OWN_WORDS.test(question);
-  const mine = question.match(MINE)?.join(' ');
-  if (!ownWords && !mine) return { blocks: [], rest: question };
+  if (!ownWords && !question.match(MINE)) return { blocks: [], rest: question };
+  const [outcome = ''] = question.replace(MINE, '#').match(SINCE.words) ?? [];
   const subject = question.replace(outcome, '');
   const blocks = recalled(subject);
   if (SEEKS_ADVICE.test(question) && !ownWords) return { blocks, rest: question };
   if (blocks.length > 0) return { blocks, rest: outcome };
-  const asked = ownWords ? youAsked(desk, subject) : [];
-  return { ...whole(asked), rest: ownWords ? outcome : question.replace(MINE, '#') };
+  // With no stop or target of the user's own, "my target" is likely to mean the analysis's.
+  return ownWords
+    ? { ...whole(youAsked(desk, subject)), rest: outcome }
+    : { blocks: [NEVER_SAID], rest: question.replace(/\bmy\b/gi, 'the') };
 }
