@@ -3,7 +3,7 @@ import { DateTime } from 'luxon';
 
 // The NYSE calendar, which NASDAQ shares. A "day" is a trading date at 00:00 UTC, as on a candle.
 
-export const NEW_YORK = 'America/New_York';
+const NEW_YORK = 'America/New_York';
 
 /** Closures that follow no rule: September 11, Hurricane Sandy and days of mourning. */
 const SPECIAL_CLOSURES = [

@@ -8,7 +8,7 @@ import { isPriceHeader, noPriceTable } from '../prices/layout.ts';
 import { withPrices, type Prices } from '../prices/read.ts';
 import { savePrices } from '../prices/save.ts';
 import type { Store } from '../store/store.ts';
-import { openTables } from '../tables/open.ts';
+import { HEAD_BYTES, openTables } from '../tables/open.ts';
 import type { Table } from '../tables/table.ts';
 import { tickerFromFileName } from './file-name.ts';
 
@@ -17,7 +17,7 @@ export interface ImportOptions {
   exchange?: Exchange;
 }
 
-export interface ImportReport {
+interface ImportReport {
   summary: string;
   notes: string[];
   candles: number;
@@ -26,7 +26,8 @@ export interface ImportReport {
 
 /** Stores a price file or a symbol directory, whole or not at all. A refusal's message continues the file's name. */
 export async function importFile(store: Store, path: string, options: ImportOptions): Promise<ImportReport> {
-  const findTables = await openTables({ bytes: statSync(path).size, open: () => createReadStream(path) });
+  const open = () => createReadStream(path, { highWaterMark: HEAD_BYTES });
+  const findTables = await openTables({ bytes: statSync(path).size, open });
   const priceTables = findTables(isPriceHeader);
   if (priceTables.length > 0) {
     return withPrices(priceTables, Date.now(), (prices) =>

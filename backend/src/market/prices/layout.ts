@@ -52,7 +52,8 @@ export function noPriceTable(findTables: TableFinder): Refusal {
 /** A second header row, which gives the ticker of each column. */
 export function isTickerRow(cells: unknown[] = []): cells is string[] {
   const [first, ...rest] = cells;
-  return rest.length >= 4 && !/\d/.test(String(first)) && rest.every(looksLikeTicker);
+  const labelled = /^(ticker|symbol)s?$/i.test(String(first)) && new Set(rest).size <= rest.length / 4;
+  return rest.length >= 4 && (labelled || (!/\d/.test(String(first)) && rest.every(looksLikeTicker)));
 }
 
 export function findLayouts({ header, above, sample, ticker: tableTicker }: Table): Layout[] {

@@ -21,7 +21,7 @@ const NAMES = {
   testIssue: 'testissue',
 };
 
-export type Role = keyof typeof NAMES;
+type Role = keyof typeof NAMES;
 export type Columns = Partial<Record<Role, number>>;
 
 const KNOWN = new Map(

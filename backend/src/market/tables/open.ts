@@ -8,7 +8,8 @@ export const MB = 1024 * 1024;
 const MAX_CSV_MB = 256;
 /** Lower, because JSON is parsed whole. */
 export const MAX_JSON_MB = 32;
-const HEAD_BYTES = 32 * 1024;
+/** The header must lie within this much, which holds that of a table with thousands of columns. */
+export const HEAD_BYTES = 256 * 1024;
 
 /** Tells CSV from JSON by content, since a response has no file name and often the wrong type. */
 export async function openTables(input: Input): Promise<TableFinder> {
