@@ -1,11 +1,22 @@
 import type { Notes } from './notes.ts';
-import { byRarity, isUnusual, varied, type Passage } from './passages.ts';
+import { byRarity, type Passage } from './passages.ts';
 import { findRelevant, looksBack } from './relevance.ts';
+import { isWeighty } from './statements.ts';
 import type { Turn } from './turns.ts';
 
 /** Each step's share of the room, so that no one kind of match crowds out the rest. */
-const SHARE = { ownWords: 0.15, pointedAt: 0.2, gists: 0.12, passages: 0.12, turns: 0.14, lookingBack: 0.3 };
+const SHARE = {
+  ownWords: 0.15,
+  pointedAt: 0.2,
+  gists: 0.12,
+  passages: 0.12,
+  turns: 0.14,
+  singular: 0.15,
+  lookingBack: 0.25,
+  otherStatements: 0.3,
+};
 const GIST_PASSAGES = 4;
+const SINGULAR = 0.7;
 
 export const singly = (passages: Iterable<Passage>) => Array.from(passages, (passage) => [passage]);
 
@@ -30,9 +41,14 @@ export function recallInto(notes: Notes, room: number, question: string, trimmed
   take(relevant.unusualTurns.map(gist), 'gists');
   take(singly(relevant.passages), 'passages');
   take(relevant.turns, 'turns');
-  notes.take(singly(stated));
-  if (!looksBack(question)) return;
+  notes.take(singly(trimmed.statements.filter(isWeighty)));
   // What was said only once is what the chart cannot tell again, and it may share no word with the question.
-  take(singly(varied(byRarity(trimmed.passages.filter(isUnusual)), 1)), 'lookingBack');
-  take(singly(relevant.passages), 'lookingBack');
+  const isRetrospective = looksBack(question);
+  const singular = byRarity(trimmed.passages.filter(({ rarity }) => rarity > SINGULAR));
+  const withFigure = singular.filter(({ text }) => /\d\d/.test(text));
+  take(singly(withFigure.filter(({ byUser }) => byUser)), 'ownWords');
+  take(singly(withFigure), 'singular');
+  if (isRetrospective) take(singly(singular), 'lookingBack');
+  take(singly(stated), 'otherStatements');
+  if (isRetrospective) take(singly(relevant.passages), 'lookingBack');
 }

@@ -11,7 +11,7 @@ const BY_PLACE = new RegExp(
   'i',
 );
 const LOOKS_BACK =
-  /\b(?:sa(?:y|id)|told|tell you|mention\w*|suggest\w*|recommend\w*|earlier|before|previous\w*|remind|recall|remember|again|ago|ask(?:ed)?|repeat|(?:did|was|were|had) (?:i|we|my|our|that)|your|(?<!(?:can|could|would|do|will|thank) )you)\b/i;
+  /\b(?:sa(?:y|id)|told|tell you|mention\w*|suggest\w*|recommend\w*|earlier|before|previous\w*|remind|recall|remember|again|ago|ask(?:ed)?|repeat|(?:did|was|were|had) (?:i|we|my|our|that|the)|your|(?<!(?:can|could|would|do|will|thank) )you)\b/i;
 
 /** Whether the question is about the conversation rather than the chart. */
 export function looksBack(question: string): boolean {

@@ -10,19 +10,16 @@ const STANDING_WORDS =
   /\b(?:remember|note|record|fyi|keep in mind|from now on|always|never|actually|instead|correction|changed?|moved|raised|lowered|no longer|make (?:that|it))\b/i;
 const PERSONAL_TOPICS = new Set(TOPICS.filter(({ personal }) => personal).map(({ name }) => name));
 const WORTH_KEEPING = 4.3;
+const WEIGHTY_RARITY = 0.7;
 const SAME_WORDING = 6;
+
+const isPersonal = (terms: string[]) => terms.some((term) => PERSONAL_TOPICS.has(term));
 
 function weight({ text, terms, rarity }: Passage): number {
   const aboutSelf = ABOUT_SELF.test(text);
   const asks = ASKS.test(text);
   if (asks && !aboutSelf) return 0;
-  const signs = [
-    aboutSelf,
-    !asks,
-    /\d/.test(text),
-    STANDING_WORDS.test(text),
-    terms.some((term) => PERSONAL_TOPICS.has(term)),
-  ];
+  const signs = [aboutSelf, !asks, /\d/.test(text), STANDING_WORDS.test(text), isPersonal(terms)];
   return signs.filter(Boolean).length + 4 * rarity;
 }
 
@@ -44,4 +41,10 @@ export function userStatements(passages: readonly Passage[]): Passage[] {
     kept.map((i) => own[i]),
     SAME_WORDING,
   );
+}
+
+/** A statement that is no stock remark: it gives a figure for the user's own affairs, or is worded like few others. */
+export function isWeighty({ text, terms, rarity }: Passage): boolean {
+  const givesFigure = /\d/.test(text) && !ASKS.test(text);
+  return rarity > WEIGHTY_RARITY || (givesFigure && (terms.length < 3 || isPersonal(terms)));
 }

@@ -5,12 +5,16 @@ import { ReplyFailure } from '../analyst.ts';
 const LARGEST_FRAME = 1024 * 1024;
 const FAILED_ENDINGS = ['error', 'abort', 'content_filter'];
 
-// Reasoning comes in fields of its own, which are never read.
+const text = z.string().nullish();
 const frameSchema = z.object({
   error: z.unknown().optional(),
+  prompt_progress: z.unknown().optional(),
   choices: z
     .array(
-      z.object({ delta: z.object({ content: z.string().nullish() }).nullish(), finish_reason: z.string().nullish() }),
+      z.object({
+        delta: z.object({ content: text, reasoning: text, reasoning_content: text }).nullish(),
+        finish_reason: text,
+      }),
     )
     .nullish(),
   usage: z.object({ prompt_tokens: z.number().nullish() }).nullish(),
@@ -27,7 +31,7 @@ export class ServerComplaint extends Error {
 }
 
 /**
- * Reads a chat-completions stream. `[DONE]` follows errors too, so success is a
+ * Reads a chat-completions stream, calling `onText` with '' for a sign of work that holds no text. `[DONE]` follows errors too, so success is a
  * finish reason with no error frame.
  */
 export async function readChatStream(body: ReadableStream<Uint8Array>, onText: (text: string) => void) {
@@ -43,15 +47,16 @@ export async function readChatStream(body: ReadableStream<Uint8Array>, onText: (
     onEvent({ event, data }) {
       done ||= data === '[DONE]';
       if (done || !data) return;
-      const { error, choices, usage } = frameSchema.parse(JSON.parse(data));
+      const { error, choices, usage, prompt_progress } = frameSchema.parse(JSON.parse(data));
       if (error || event === 'error') throw new ServerComplaint(data);
-      onText(choices?.[0]?.delta?.content ?? '');
+      const { content, reasoning, reasoning_content } = choices?.[0]?.delta ?? {};
+      if (content || reasoning || reasoning_content || prompt_progress) onText(content ?? '');
       ending = choices?.[0]?.finish_reason || ending;
       promptTokens = usage?.prompt_tokens ?? promptTokens;
     },
   });
-  for await (const text of body.pipeThrough(new TextDecoderStream())) {
-    parser.feed(text);
+  for await (const chunk of body.pipeThrough(new TextDecoderStream())) {
+    parser.feed(chunk);
     if (done) break;
   }
   if (!ending || FAILED_ENDINGS.includes(ending))

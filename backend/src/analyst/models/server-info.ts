@@ -4,7 +4,7 @@ const PROBE_TIMEOUT_MS = 2500;
 /** What Ollama gives a model that it has yet to load, on a small machine. */
 const OLLAMA_DEFAULT_WINDOW = 4096;
 
-const tokens = z.number().positive().nullish().catch(undefined);
+const tokens = z.number().positive().optional().catch(undefined);
 const propsSchema = z.object({ default_generation_settings: z.object({ n_ctx: tokens }) });
 const modelsSchema = z.object({
   data: z.array(z.object({ id: z.string(), max_model_len: tokens, context_length: tokens })),
@@ -14,8 +14,8 @@ const loadedSchema = z.object({ models: z.array(z.object({ name: z.string(), con
 export interface ServerInfo {
   model?: string;
   window?: number;
-  /** The request fields that turn thinking off. A strict server refuses those that it does not know. */
-  thinkingOff: object;
+  /** Request fields that turn thinking off and progress reports on. A strict server refuses any that it does not know. */
+  options: object;
 }
 
 /** An address under the base URL, or with `../` beside its `/v1`, keeping any query. */
@@ -44,11 +44,15 @@ export async function askServerInfo(
 
   const model = chosen ?? models?.data[0]?.id;
   const listed = models?.data.find(({ id }) => id === model);
-  if (props || listed?.max_model_len) {
-    const window = props?.default_generation_settings.n_ctx ?? listed?.max_model_len ?? undefined;
-    return { model, window, thinkingOff: { chat_template_kwargs: { enable_thinking: false } } };
-  }
-  if (!ollama) return { model, window: listed?.context_length ?? undefined, thinkingOff: {} };
+  const thinkingOff = { chat_template_kwargs: { enable_thinking: false } };
+  if (props)
+    return {
+      model,
+      window: props.default_generation_settings.n_ctx,
+      options: { ...thinkingOff, return_progress: true },
+    };
+  if (listed?.max_model_len) return { model, window: listed.max_model_len, options: thinkingOff };
+  if (!ollama) return { model, window: listed?.context_length, options: {} };
   const loaded = ollama.models.find(({ name }) => name === model || name === `${model}:latest`);
-  return { model, window: loaded?.context_length ?? OLLAMA_DEFAULT_WINDOW, thinkingOff: { reasoning_effort: 'none' } };
+  return { model, window: loaded?.context_length ?? OLLAMA_DEFAULT_WINDOW, options: { reasoning_effort: 'none' } };
 }

@@ -72,7 +72,7 @@ export class ServerModel implements LanguageModel {
 
   async close() {}
 
-  private async request({ messages, maxTokens, signal, onText }: Completion, { model, thinkingOff }: ServerInfo) {
+  private async request({ messages, maxTokens, signal, onText }: Completion, { model, options }: ServerInfo) {
     const patience = new AbortController();
     const giveUpIn = (ms: number) =>
       setTimeout(() => patience.abort(new ReplyFailure('The model took too long to answer')), ms);
@@ -89,17 +89,16 @@ export class ServerModel implements LanguageModel {
           temperature: TEMPERATURE,
           stream: true,
           stream_options: { include_usage: true },
-          ...thinkingOff,
+          ...options,
         }),
         signal: AbortSignal.any([signal, patience.signal]),
       });
       failure = "The model server's reply broke off or could not be read";
       if (!response.ok || !response.body) throw new ServerComplaint(await response.text(), response.status);
       return await readChatStream(response.body, (text) => {
-        if (!text) return;
         clearTimeout(timer);
-        timer = giveUpIn(NEXT_WORD_MS);
-        onText(text);
+        timer = giveUpIn(text ? NEXT_WORD_MS : FIRST_WORD_MS);
+        if (text) onText(text);
       });
     } catch (error) {
       throw error instanceof ServerComplaint || error instanceof ReplyFailure ? error : new ReplyFailure(failure);
