@@ -96,6 +96,9 @@ describe('a contradiction is corrected', () => {
     ['The RSI is currently 88.2.', `The RSI is currently ${rsi} (corrected).`],
     ['The 50-day SMA sits at $170.', `The 50-day SMA sits at $${at(indicators.sma50)} (corrected).`],
     ['- **Target:** $250', '- **Target:** $200.70 (corrected)'],
+    ['As you can see, RSI is 88.', `As you can see, RSI is ${rsi} (corrected).`],
+    ['The target is $250 for ACME.', 'The target is $200.70 (corrected) for ACME.'],
+    ['The close of ACME on March 3 was 99.5.', `The close of ACME on March 3 was ${close} (corrected).`],
     ['I have 90% confidence.', 'I have 45% (corrected) confidence.'],
     ['There is a 90% chance of reaching the target.', 'There is a 45% (corrected) chance of reaching the target.'],
     ['The 80% range is 195.78 to 240.', 'The 80% range is 195.78 to 218.31 (corrected).'],
@@ -124,6 +127,10 @@ describe('a contradiction is corrected', () => {
 
 describe('a price from nowhere is marked', () => {
   it.each([
+    [
+      `On March 3 it soared to $${formatPrice(Math.max(...candles.h))}.`,
+      `On March 3 it soared to $${formatPrice(Math.max(...candles.h))}${MARK}.`,
+    ],
     ['It could reach $333.', `It could reach $333${MARK}.`],
     ['Support lies near 151.25 too.', `Support lies near 151.25${MARK} too.`],
     [`On March 7 it closed at ${close}.`, `On March 7 it closed at ${close}${MARK}.`],

@@ -17,17 +17,21 @@ export interface Claim {
 
 /** Speaks of what might be or is generally so, and not of what is. */
 export const SUPPOSES =
-  /\b(?:if|unless|whenever|once|until|would|could|might|may(?! \d)|should|will|can|expect\w*|suppose|example|typically|usually|generally|often|considered|watch\w*|needs?)\b|^\W*when\b/i;
+  /\b(?:if|unless|whenever|once|until|would|could|might|may(?! \d)|should|will|can(?! (?:see|tell|say|confirm))|expect\w*|suppose|example|typically|usually|generally|often|considered|watch\w*|needs?)\b|^\W*when\b/i;
 
 const LINK_WORDS = `is are was were be been has had at of on in for the a an its that this day week month session
   now currently today still then also just only exactly about around near roughly approximately level value reading
   line set stands stood sits sat lies reads read shows showed came remains equals to from between which
-  rose fell climbed dropped jumped slid sank reached hit touched peaked bottomed`.split(/\s+/);
+  rose fell climbed dropped jumped slid sank reached hit touched peaked bottomed higher lower sharply slightly`.split(
+  /\s+/,
+);
 const LINK = new RegExp(String.raw`^(?:[\s:=(),~|–—-]|['’]s\b|\b(?:${LINK_WORDS.join('|')})\b)*$`, 'i');
 /** Carries a subject on to the next figure: "closed at 150 on Monday and at 152 on Tuesday". */
 const AND_AGAIN = /^(?:[\s,–-]|\b(?:and|to|on|in|at|then)\b)+$/i;
+const TICKER = /\b(?:of|for) [A-Z.]{1,6}\b/;
+const LEADS_TO_DATE = /^ *(?:shares )?\(? *(?:on|in|as of)?(?: the)?(?: (?:week|month) of)? *$/i;
 const UNIT_AFTER =
-  /^[ -]*(?:trading )?(?:days?|weeks?|months?|years?|periods?|candles?|bars?|sessions?|times|touches|points?|standard|deviations?|x|for|to-1)\b(?! (?:the|a|an|now)\b)/i;
+  /^[ -]*(?:trading )?(?:days?|weeks?|months?|years?|periods?|candles?|bars?|sessions?|times|touches|points?|standard|deviations?|x|for[ -]\d+|to-1)\b/i;
 
 const blank = (text: string) => ' '.repeat(text.length);
 
@@ -52,30 +56,23 @@ export function findClaims(sentence: string, dates: NamedDate[]): Claim[] {
     const mention = mentions.findLast(({ end }) => end <= figure.at);
     const from = Math.max(mention?.end ?? 0, before?.figure.end ?? 0);
     const link = text.slice(from, figure.at);
-    const carried =
-      from === before?.figure.end && AND_AGAIN.test(link) && /\w|[–-]/.test(link) ? before.subject : undefined;
+    const carries = from === before?.figure.end && AND_AGAIN.test(link) && /\w|[–-]/.test(link);
+    const carried = carries ? before.subject?.replace('rangeLow', 'rangeHigh') : undefined;
+    const namedBefore = from === mention?.end && LINK.test(link.replace(TICKER, '')) ? mention : undefined;
     // "The $170 target", "57% confidence".
     const namedAfter = mentions.find(
       ({ at, subject }) => at >= figure.end && /target|confidence/.test(subject) && !text.slice(figure.end, at).trim(),
     );
-    const subject = namedAfter
-      ? namedAfter.subject
-      : from === mention?.end && LINK.test(link)
-        ? mention.subject
-        : carried?.replace('rangeLow', 'rangeHigh');
-    if (subject !== 'horizon' && UNIT_AFTER.test(rest)) continue;
+    const subject = (namedAfter ?? namedBefore)?.subject ?? carried;
+    if (subject !== 'horizon' && figure.unit !== '$' && UNIT_AFTER.test(rest)) continue;
 
-    const after = placed.find(
-      ({ at }) =>
-        at >= figure.end &&
-        /^ *(?:shares )?\(? *(?:on|in|as of)?(?: the)?(?: (?:week|month) of)? *$/i.test(text.slice(figure.end, at)),
-    );
+    const after = placed.find(({ at }) => at >= figure.end && LEADS_TO_DATE.test(text.slice(figure.end, at)));
     const inLink = placed.find(({ at }) => subject && at >= from && at < figure.at);
     const nearest = placed.findLast(({ at }) => at < figure.at) ?? placed[0];
     claims.push({
       figure,
       subject,
-      lead: text.slice(0, namedAfter ? figure.at : subject && from === mention?.end ? mention.at : from),
+      lead: text.slice(0, namedAfter ? figure.at : (namedBefore?.at ?? from)),
       link: namedAfter ? '' : link,
       rest,
       date: (after ?? inLink ?? nearest)?.date,

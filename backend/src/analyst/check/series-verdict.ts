@@ -2,7 +2,7 @@ import { SUPPOSES, type Claim } from './claims.ts';
 import { seriesOf, type Facts, type NamedDate } from './facts.ts';
 import { agrees, isDistance, judgeLoose, type Verdict } from './prices.ts';
 
-const ANOTHER_TIME =
+export const ANOTHER_TIME =
   /\b(?:previous|prior|next|following|earlier|later|before|after|since|then|from|ago|now|current(?:ly)?|today|latest|last|average|record|all-time|52-week|recent|swing|highest|lowest|peak)\b/i;
 /** "Broke above the high of 155 on March 3" dates the break, and not the high. */
 const LANDMARK = /\b(?:above|below|through|past|near|toward|broke|tested|cleared) (?:the|its|a)\b[\w -]{0,20}$/i;
@@ -44,7 +44,9 @@ export function judgeSeries(claim: Claim, subject: string, asked: NamedDate[], f
   const everWas = () => facts.charts.some((chart) => agrees(claim, seriesOf(chart, subject) ?? []));
   const anywhere = (): Verdict => (isPrice ? judgeLoose(claim, facts) : everWas() ? 'stands' : 'unfounded');
   if (figure.unit === '%' || isDistance(claim)) return 'stands';
-  if (isGeneral(claim, subject, facts) || (isPrice && LANDMARK.test(lead))) return judgeLoose(claim, facts);
+  const isOfACandle = dateAttached && date?.indexes.length;
+  if ((!isOfACandle && isGeneral(claim, subject, facts)) || (isPrice && LANDMARK.test(lead)))
+    return judgeLoose(claim, facts);
 
   const shifted = ANOTHER_TIME.test(lead + link);
   const isNow = PRESENT.test(link) || /\b(?:current|latest|last) +$/i.test(lead);

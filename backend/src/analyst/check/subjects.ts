@@ -14,6 +14,8 @@ const SUBJECTS: [name: string, pattern: string][] = [
     'sma#',
     String.raw`(?:${PERIOD}|(?<![.$])(\d+))(?: simple)?[- ](?:moving average(?: \(sma\))?|average|s?ma)|s?ma[ -]?\(?(\d+)\)?(?!\.\d)`,
   ],
+  // "Its 20-day ($208.94) and 50-day ($206.38) averages".
+  ['sma#', String.raw`${PERIOD}(?= \(\$.*average)`],
   ['bbUpper', 'upper (?:bollinger )?band'],
   ['bbMiddle', 'middle (?:bollinger )?band'],
   ['bbLower', 'lower (?:bollinger )?band'],

@@ -1,7 +1,7 @@
-import type { Claim } from './claims.ts';
+import { SUPPOSES, type Claim } from './claims.ts';
 import type { Facts, NamedDate } from './facts.ts';
 import { agrees, isDistance, isPrice, judgeLoose, type Verdict } from './prices.ts';
-import { judgeDated, judgeSeries } from './series-verdict.ts';
+import { ANOTHER_TIME, judgeDated, judgeSeries } from './series-verdict.ts';
 
 const READING_PARTS = ['target', 'invalidation', 'confidence', 'horizon', 'rangeLow', 'rangeHigh'] as const;
 const ANOTHER_ONE =
@@ -26,7 +26,10 @@ export function judge(claim: Claim, asked: NamedDate[], facts: Facts): Verdict {
   const part = READING_PARTS.find((each) => each === subject);
   if (part) return judgeReading(claim, part, facts);
   if (subject) return judgeSeries(claim, subject, asked, facts);
-  if (!date?.indexes.length || !dateAttached || !isPrice(claim, facts)) return judgeLoose(claim, facts);
+  const said = claim.lead + claim.link;
+  const opensWithDate = /^\W*on {4,}/i.test(said) && !ANOTHER_TIME.test(said) && !SUPPOSES.test(said);
+  if (!date?.indexes.length || !(dateAttached || opensWithDate) || !isPrice(claim, facts))
+    return judgeLoose(claim, facts);
   // "At $120 on March 3" must be some figure of that day, whichever it is.
   const series = ['price', ...Object.keys(date.chart.indicators)];
   const ofThatDay = series.some((each) => judgeDated(claim, each, date, facts) === 'stands');

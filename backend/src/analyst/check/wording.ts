@@ -11,27 +11,24 @@ type Rule = (text: string, dates: NamedDate[], facts: Facts) => string | undefin
 const DENIES = /\b(?:not|never|no|neither|nor|yet to|without|failed|short of|nearly|almost)\b|n['’]t\b/;
 const IS = String.raw`(?: is| remains|:)(?: (?:a|an|to|still|firmly|currently|now))*`;
 
+const SIGNAL = new RegExp(String.raw`\b(?:signal|recommendation|rating)${IS} (buy|sell|hold)\b`);
+const DIRECTION = new RegExp(String.raw`(?<!trend )\b(?:direction|call)${IS} (up|bullish|down|bearish)(?:wards?)?\b`);
+const RSI_ZONE =
+  /\brsi\b(?:(?: is| of| at| stands at| reads|:)? [\d.]+,?(?: which| so it| and)?)?(?: is|,|:| indicates| indicating)?(?: (?:now|currently|in|already|deeply))* (overbought|oversold)\b(?! (?:above|below|when|at|level|threshold|line|\d))/;
+const SIDE = /^ (?:(?:is|sits|remains|currently|now|still|well|just) )*(above|below) (?:the |its )?$/;
+
 const signal: Rule = (text, _, { briefing: { reading } }) => {
-  const stated = new RegExp(String.raw`(?<!macd |rsi )\b(?:signal|recommendation|rating)${IS} (buy|sell|hold)\b`).exec(
-    text,
-  )?.[1];
+  const stated = SIGNAL.exec(text)?.[1];
   return stated && stated !== reading.signal && !/macd|rsi/.test(text) ? `The signal is ${reading.signal}.` : undefined;
 };
 
 const direction: Rule = (text, _, { briefing: { reading } }) => {
-  const stated = new RegExp(
-    String.raw`(?<!trend )\b(?:direction|call)${IS} (?:(up|bullish)|down|bearish)(?:wards?)?\b`,
-  ).exec(text);
-  return stated && Boolean(stated[1]) !== (reading.direction === 'up')
-    ? `The direction call is ${reading.direction}.`
-    : undefined;
+  const stated = DIRECTION.exec(text)?.[1].replace('bullish', 'up').replace('bearish', 'down');
+  return stated && stated !== reading.direction ? `The direction call is ${reading.direction}.` : undefined;
 };
 
 const rsiZone: Rule = (text, dates, { briefing: { snapshot } }) => {
-  const zone =
-    /\brsi\b(?:(?: is| of| at| stands at| reads|:)? [\d.]+,?(?: which| so it| and)?)?(?: is|,|:| indicates| indicating)?(?: (?:now|currently|in|already|deeply))* (overbought|oversold)\b(?! (?:above|below|when|at|level|threshold|line|\d))/.exec(
-      text,
-    )?.[1];
+  const zone = RSI_ZONE.exec(text)?.[1];
   const rsi = snapshot.indicators.rsi?.at(-1);
   if (!zone || typeof rsi !== 'number' || dates.length || DENIES.test(text)) return undefined;
   const { rsiOverbought, rsiOversold } = snapshot.config;
@@ -46,9 +43,7 @@ const side: Rule = (text, dates, { briefing: { snapshot, since } }) => {
   const mentions = dates.length ? [] : findMentions(text);
   for (const [i, right] of mentions.slice(1).entries()) {
     const left = mentions[i];
-    const stated = /^ (?:(?:is|sits|remains|currently|now|still|well|just) )*(above|below) (?:the |its )?$/.exec(
-      text.slice(left.end, right.at),
-    )?.[1];
+    const stated = SIDE.exec(text.slice(left.end, right.at))?.[1];
     const [a, b] = [left, right].map(({ subject }) => seriesOf(snapshot, subject)?.at(-1));
     const [leftName, rightName] = [left, right].map(
       ({ subject }) => describeSeries(subject, snapshot.config, snapshot.interval)?.label,
