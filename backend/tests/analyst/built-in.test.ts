@@ -144,6 +144,7 @@ describe('the conversation', () => {
     [['my stop is 150', 'Should I move my stop to 158?', 'What was my stop?'], 'A stop at $150.00'],
     [['my stop is 150', 'I removed my stop', 'What is my stop?'], 'I removed my stop'],
     [['Is my stop at 149 too tight?', 'what did I say my stop was?'], 'A stop at $149.00'],
+    [['my stop is 150', 'And my stop, what was it?'], 'A stop at $150.00'],
     [['I got in at 160', 'Am I in profit?'], 'in profit: **+7.5%**'],
     [['I own 40 shares', 'I will hold for 3 months', 'How many shares do I own?'], '40 shares'],
     [['My brother likes this one', 'What did I say about my brother?'], 'My brother likes this one'],

@@ -5,7 +5,8 @@ import { findPriceBasis } from './price-basis.ts';
 
 /** Longer than the market has closed for: a touch could hide in such a hole. */
 const LONGEST_CLOSURE_MS = 21 * DAY_MS;
-const FLOAT_ERROR = 1e-9;
+/** Adjusted prices are rounded to four decimals, which must not undo an exact touch. */
+const ADJUSTMENT_ERROR = 0.00005;
 
 type Span = Pick<Bar, 't' | 'h' | 'l'>;
 
@@ -42,7 +43,8 @@ export function computeSince(snapshot: Snapshot, reading: Reading, currentBars: 
   const spans = unfinished ? [restOf(then, unfinished, scale), ...later] : later;
   const lastOfHorizon: Bar | undefined = later[reading.horizon - 1];
   const firstTouch = (level: number, above: boolean) => {
-    const t = spans.find(({ h, l }) => (above ? h * scale - level : level - l * scale) >= -FLOAT_ERROR)?.t ?? null;
+    const quoted = level / scale;
+    const t = spans.find(({ h, l }) => (above ? h - quoted : quoted - l) >= -ADJUSTMENT_ERROR)?.t ?? null;
     return t !== null && lastOfHorizon && t > lastOfHorizon.t ? [null, t] : [t, null];
   };
   const [targetReachedAt, lateTargetAt] = firstTouch(reading.target, reading.direction === 'up');

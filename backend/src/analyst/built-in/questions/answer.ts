@@ -11,7 +11,9 @@ import { quoted } from './memory.ts';
 import { weighStatement } from './position.ts';
 import { SINCE } from './subjects.ts';
 
-const MOST_CLAUSES = 24;
+const MOST_CLAUSES = 40;
+/** Each reads the whole conversation. */
+const MOST_LOOKS_BACK = 4;
 const WHO_I_AM = 'I am the built-in analyst. I work by fixed rules and am not a language model';
 const ABILITIES = bullets([
   'the target, the confidence, the risks and what would change the view',
@@ -38,12 +40,17 @@ function answerClause(desk: Desk, { text, isStatement, tells }: Clause): Part[] 
   if (isStatement) return [{ blocks: [`Noted: ${quoted(text)}`, ...weighed] }, ...answerRemark(desk, text)];
   if (weighed.length > 0) return [{ blocks: weighed }];
   const { blocks, rest } = answerFromMemory(desk, text);
-  return [...(blocks.length > 0 ? [{ blocks }] : []), ...answerFromChart(desk, rest)];
+  return [...(blocks.length > 0 ? [{ blocks, looksBack: true }] : []), ...answerFromChart(desk, rest)];
 }
 
 /** Each part once, under headings if there are several, and the clauses that no rule understood. */
 function answerAll(desk: Desk, clauses: Clause[]) {
-  const answers = clauses.map((clause, i) => (i < MOST_CLAUSES ? answerClause(desk, clause) : []));
+  const answers: Part[][] = [];
+  for (const clause of clauses) {
+    const full =
+      answers.length >= MOST_CLAUSES || answers.filter(([first]) => first?.looksBack).length >= MOST_LOOKS_BACK;
+    answers.push(full ? [] : answerClause(desk, clause));
+  }
   const parts = answers
     .flat()
     .filter((part, i, all) => all.findIndex((other) => String(other.blocks) === String(part.blocks)) === i);

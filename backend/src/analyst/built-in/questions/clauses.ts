@@ -3,9 +3,9 @@ import { splitSentences } from '../../sentences.ts';
 const ASKING = String.raw`(?:what|whats|why|how|when|where|which|who|remind|recall|tell|explain|show|describe|give|list|summari[sz]e|analy[sz]e|compare|teach|define|walk|identify|find|check)\b`;
 const INVERTED = String.raw`(?:is|are|was|were|am|do|does|did|can|could|should|would|will|has|have|any)\b`;
 const FILLER = String.raw`(?:(?:and|so|but|ok|okay|also|then|now|please|well|hey|hi|btw)\W+)*`;
-/** A new question starts after a comma or "and"; "support and resistance" stays whole. */
+/** A new question starts after a comma or "and"; "support and resistance" and "my stop, what was it?" stay whole. */
 const NEXT_QUESTION = new RegExp(
-  String.raw`; |(?:, |(?<=\d) | [-–—] |,? (?:and|but|also|plus|so) )(?:also |then |please )?(?=${ASKING}|${INVERTED} (?:i|you|it|we|my|the|that|this|there|price)\b)`,
+  String.raw`; |(?:, |(?<=\d) | [-–—] |,? (?:and|but|also|plus|so) )(?:also |then |please )?(?!wh\w+ (?:was|is) it\W*$)(?=${ASKING}|${INVERTED} (?:i|you|it|we|my|the|that|this|there|price)\b)`,
   'i',
 );
 const ASKS = new RegExp(

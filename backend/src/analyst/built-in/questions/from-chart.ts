@@ -10,6 +10,7 @@ import { LOOSE_SUBJECTS, SUBJECTS, type Subject } from './subjects.ts';
 /** One thing answered. It has a title where it speaks of the chart as it was analysed. */
 export interface Part {
   title?: string;
+  looksBack?: boolean;
   blocks: Blocks;
 }
 

@@ -10,7 +10,7 @@ const ASKS_OWN_WORDS = new RegExp(
   'i',
 );
 const ASKS_ANALYSTS_WORDS = new RegExp(
-  String.raw`\b(?:did|have|had) you (?:\w+ )?(?:${SAY}|suggest|recommend|call)|\bwhat you (?:\w+ )?${SAY}\b|\byou ${SAY} (?:\w+ ){0,2}about\b`,
+  String.raw`\b(?:did|have|had) you (?:\w+ )?(?:${SAY}|suggest|recommend|call)|\b(?:was|were) the \w+ you (?:suggested|recommended|mentioned|gave)\b|\bwhat you (?:\w+ )?${SAY}\b|\byou ${SAY} (?:\w+ ){0,2}about\b`,
   'i',
 );
 const ASKS_PROFIT =

@@ -23,17 +23,17 @@ function indicator(group: IndicatorGroup, words: string): Subject {
   return { title: GROUP_LABELS[group], words: anyOf(words), answer, yieldsTo: 'date', groups: [group] };
 }
 
-const MARKER = String.raw`(?:the |your |that |its |our )?(?:price )?(?:target|invalidation(?: level)?|goal|stop|price(?= you))`;
+const MARKER = String.raw`(?:the |your |that |its |our )?(?:price )?(?:target|invalidation(?: level)?|goal|stop|price you \w+)`;
 const TOUCHED = String.raw`(?:hit|reach(?:ed)?|touch(?:ed)?|met|meet|triggered|breached|achieved?|(?:get|got|make it|made it) to)`;
 
 export const SINCE: Subject = {
   title: 'Since the analysis',
   words:
     anyOf(String.raw`(?:did|has|have|had|was|were|whether|if)\b.{0,30}?(?:${TOUCHED} ${MARKER}|${MARKER} (?:\w+ ){0,2}${TOUCHED})(?: or ${MARKER})?
-    ^${MARKER} ${TOUCHED}|(?:did|has)\b.{0,20}(?:get|got|make it|made it) there|(?:was|been|got|get|we) (?:\w+ ){0,2}(?:invalidated|stopped out)
+    ^${MARKER} ${TOUCHED}|^${TOUCHED} ${MARKER}|did it (?:go|move) (?:up|down)(?: or \w+)?|(?:did|has)\b.{0,20}(?:get|got|make it|made it) there|(?:was|been|got|get|we) (?:\w+ ){0,2}(?:invalidated|stopped out)
     (?:\w+ ){0,3}since(?: then| (?:the|your|that) \w+)?|afterwards?|after that|in the meantime|what(?:'s| has)? (?:happened|changed)|what's new|updates?|catch me up|where (?:are we|do we stand|does it stand)
     (?:were|was) (?:you|it|(?:the|your|that) \w+) (?:right|wrong|correct|accurate)|(?:\w+ ){0,2}(?:play|pan|work|turn)(?:ed|ing)? out|(?:\w+ ){0,2}(?:come|came) true|(?:did|has) (?:it|the call) work(?:ed)?
-    how (?:did|has|is) (?:it|that|(?:the|your) \w+) (?:do|done|go|gone|doing|going|perform\w*|fare\w*|held up|hold up|age\w*)|(?:${MARKER} )?still (?:valid|stand|hold|apply|good|live|on track)\w*
+    how (?:did|has|is) (?:it|that|(?:the|your) \w+) (?:do|done|go|gone|doing|going|perform\w*|fare\w*|held up|hold up|age\w*)|(?:${MARKER} )?still (?:valid|stand|hold|apply|good|live|on(?: track)?\b)\w*
     (?:price|trading|is it|it at|are we|stock|doing) (?:at )?(?:right )?(?:now|today)|(?:current|latest|today's) price|horizon (?:passed|over|ended)|expired`),
   answer: sinceThen,
   yieldsTo: 'date',
@@ -72,7 +72,7 @@ export const SUBJECTS: Subject[] = [
   { title: 'Divergences', words: anyOf(String.raw`(?:(?:rsi|macd|bullish|bearish) )*diverg\w+`), answer: divergences },
   indicator(
     'sma',
-    String.raw`(?:golden|death) cross|moving averages?|[sd]?mas?\d*|\d+[ -]?(?:day|week|month|period) (?:average|line)|the (?:20|50|100|200)[ -]?(?:day|week)|the averages`,
+    String.raw`(?:golden|death) cross|moving averages?|[sd]?mas?\d*|\d+[ -]?(?:day|week|month|period) (?:average(?! vol)|line)|the (?:20|50|100|200)[ -]?(?:day|week)(?! (?:average )?vol)|the averages`,
   ),
   indicator('macd', String.raw`macd(?: signal)?|signal line|histogram|crossovers?|momentum`),
   indicator('rsi', String.raw`rsi|relative strength|over-?(?:bought|sold|extended|heated)|stretched`),
