@@ -15,8 +15,9 @@ const NEXT_STATEMENT = /(?:,? (?:and|but)|,) (?=(?:my|i)\b)/i;
 export const AMENDED = ' … ';
 const AMENDS =
   /\b(?:actually|instead|correction|scratch that|make (?:that|it)|(?:mov|rais|lower|chang|tighten)\w* (?:it|that))\b/i;
-/** Replies that only repeat the conversation, which would otherwise be recalled in place of the original. */
-const ECHO = /^(?:You (?:said|asked)|Noted|Earlier I said|I can(?:not| find no)|- ")/;
+/** Replies about the conversation or the user's own prices, which must not be recalled as the analysis. */
+const ECHO =
+  /^(?:You (?:said|asked)|Noted|A (?:stop|target) at|At the latest price|Earlier I said|I can(?:not| find no)|- ")/;
 const ONLY_POINTS_BACK =
   /\b(?:ask(?:ed)?|earlier|before|previous(?:ly)?|last|first|ago|exactly|originally|regarding|level|price|set|put|forg[eo]t|anything|something|write|wrote|currently|current|going|planning)\b/gi;
 
