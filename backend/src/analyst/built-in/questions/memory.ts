@@ -19,7 +19,7 @@ const AMENDS =
 const ECHO =
   /^(?:You (?:said|asked)|Noted|A (?:stop|target) at|At the latest price|Earlier I said|I can(?:not| find no)|- ")/;
 const ONLY_POINTS_BACK =
-  /\b(?:ask(?:ed)?|earlier|before|previous(?:ly)?|last|first|ago|exactly|originally|regarding|level|price|set|put|forg[eo]t|anything|something|write|wrote|currently|current|going|planning)\b/gi;
+  /\b(?:(?:ask|suggest|recommend)(?:ed)?|earlier|before|previous(?:ly)?|last|first|ago|exactly|originally|regarding|level|price|set|put|forg[eo]t|anything|something|write|wrote|currently|current|going|planning)\b/gi;
 
 export function personalTopics(text: string): string[] {
   return [...new Set(termsOf(text))].filter((term) => PERSONAL.has(term));
