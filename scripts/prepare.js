@@ -52,7 +52,9 @@ async function buildBackend() {
 
 function buildWeb() {
   const stamp = 'frontend/dist/index.html.br';
-  const sources = ['src', 'assets', 'public', 'app.config.ts', 'metro.config.js'].map((name) => `frontend/${name}`);
+  const sources = ['src', 'assets', 'public', 'app.config.ts', 'metro.config.js', 'babel.config.js'].map(
+    (name) => `frontend/${name}`,
+  );
   if (!isStale(stamp, [...sources, 'core/src'])) return;
   console.error('Building the web app.');
   // This build always talks to the backend that serves it.

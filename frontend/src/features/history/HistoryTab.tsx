@@ -1,8 +1,7 @@
 import { countOf } from '@chart-analyzer/core/format';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Action } from '@/components/ui/Action';
 import { Label } from '@/components/ui/Label';
 import { Row } from '@/components/ui/Layout';
@@ -14,8 +13,6 @@ import { syncSummaries, useSummaries } from '@/features/chat/state/summaries';
 import { ConversationRow } from './ConversationRow';
 import { groupConversations } from './group-conversations';
 import { forgetSearchedText, searchHistory, type Match } from './search-history';
-
-const NO_ANCHORING = { disabled: true };
 
 function SymbolHeading({ ticker, name }: { ticker: string; name: string }) {
   return (
@@ -78,11 +75,10 @@ export function HistoryTab() {
         )}
       </View>
       {state === 'ready' && (
-        <FlashList
+        <FlatList
           key={query}
           data={items}
           extraData={matches}
-          getItemType={({ kind }) => kind}
           keyExtractor={(item) => (item.kind === 'symbol' ? item.ticker : item.conversation.id)}
           renderItem={({ item }) =>
             item.kind === 'symbol' ? (
@@ -91,7 +87,7 @@ export function HistoryTab() {
               <ConversationRow conversation={item.conversation} match={matches?.get(item.conversation.id)} />
             )
           }
-          maintainVisibleContentPosition={NO_ANCHORING}
+          windowSize={5}
           keyboardShouldPersistTaps="handled"
         />
       )}

@@ -1,8 +1,7 @@
 import { EXCHANGES, type Exchange } from '@chart-analyzer/core/contract';
-import { FlashList } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Action } from '@/components/ui/Action';
 import { Choice } from '@/components/ui/Choice';
 import { Page, pageContent } from '@/components/ui/Page';
@@ -13,8 +12,6 @@ import { useOnline } from '@/services/connection';
 import { refreshListings, useDirectories } from './listing-store';
 import { ListingRow } from './ListingRow';
 import { searchListings } from './search-listings';
-
-const NO_ANCHORING = { disabled: true };
 
 export function MarketsTab() {
   const [exchange, setExchange] = useState<Exchange>('NASDAQ');
@@ -50,13 +47,13 @@ export function MarketsTab() {
         <SearchBox label="Search ticker or name" onSearch={setQuery} />
       </View>
       {matches.length ? (
-        <FlashList
+        <FlatList
           key={`${exchange} ${query}`}
           data={matches}
           extraData={focused}
           keyExtractor={({ ticker }) => ticker}
           renderItem={({ item }) => <ListingRow listing={item} live={focused} />}
-          maintainVisibleContentPosition={NO_ANCHORING}
+          windowSize={5}
           keyboardShouldPersistTaps="handled"
         />
       ) : (

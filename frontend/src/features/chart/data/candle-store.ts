@@ -93,8 +93,9 @@ export async function loadOlderCandles(ticker: string, interval: Interval): Prom
 export function foldTrades(ticker: string, ticks: Tick[]): void {
   const dailyId = chartId(ticker, '1D');
   for (const request of requests) if (request.id === dailyId) request.ticks = request.ticks.concat(ticks);
-  const { bars, current } = held(dailyId);
-  if (!bars || !current) return;
+  const { bars, current, source } = held(dailyId);
+  // Next to cached or sample history a trade could be a false cliff. The refetch that is under way replays it.
+  if (!bars || !current || source === 'sample') return;
   const daily = withTicks(bars, ticks);
   const changes = INTERVALS.flatMap((interval) => {
     const id = chartId(ticker, interval);

@@ -1,4 +1,4 @@
-import { Gesture } from 'react-native-gesture-handler';
+import { Gesture, type GestureTouchEvent } from 'react-native-gesture-handler';
 import { cancelAnimation, withDecay } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Camera, Point } from './use-camera';
@@ -23,7 +23,7 @@ export function cameraMoves({ back, count }: Camera, width: number, total: numbe
 }
 
 export function chartGestures(camera: Camera, width: number, total: number) {
-  const { back, count, pointer, anchorHere } = camera;
+  const { back, count, pointer, grip, anchorHere } = camera;
   const { slide, zoom } = cameraMoves(camera, width, total);
   const settle = () => {
     'worklet';
@@ -55,13 +55,28 @@ export function chartGestures(camera: Camera, width: number, total: number) {
       else settle();
     });
 
+  // Read from the fingers themselves: the recogniser's own scale ignores their first few dozen points of travel.
+  const followFingers = ({ allTouches }: GestureTouchEvent) => {
+    'worklet';
+    if (allTouches.length !== 2) return;
+    const [a, b] = allTouches;
+    const now = { centre: (a.x + b.x) / 2, gap: Math.max(1, Math.hypot(a.x - b.x, a.y - b.y)) };
+    const before = grip.get();
+    grip.set(now);
+    if (!before) return;
+    zoom(now.gap / before.gap, before.centre);
+    slide(now.centre - before.centre);
+  };
+  const letGo = () => {
+    'worklet';
+    if (grip.get()) settle();
+    grip.set(null);
+  };
   const pinch = Gesture.Pinch()
-    .onChange(({ scaleChange, focalX, numberOfPointers }) => {
-      'worklet';
-      // As a finger lifts, the focus jumps to the other one.
-      if (numberOfPointers === 2) zoom(scaleChange, focalX);
-    })
-    .onEnd(settle);
+    .onTouchesDown(followFingers)
+    .onTouchesMove(followFingers)
+    .onTouchesUp(letGo)
+    .onFinalize(letGo);
 
   const crosshair = Gesture.Pan()
     .maxPointers(1)

@@ -93,7 +93,7 @@ export function pricePane({ candles, series, config, marks = [], analysedAt }: P
         ],
         [
           ...markKinds.map((kind) => ({ text: MARKS[kind].label, ink: MARKS[kind].ink })),
-          ...(analysedAt === undefined ? [] : [{ text: 'Analysed at the upright line', ink: color.prose }]),
+          ...(analysedAt === undefined ? [] : [{ text: 'Analysis date', ink: color.prose }]),
         ],
       ].filter((line) => line.length),
   };

@@ -1,0 +1,197 @@
+import { barsBetween } from '../backend/tests/market/bars.ts';
+import { appOn } from './support/app.ts';
+import { store, storedConversation } from './support/stored.ts';
+import { expect, gate, test } from './support/test.ts';
+
+test.use({ analyst: 'model' });
+
+const longThread = () =>
+  storedConversation({ id: 'long', ticker: 'KO', bars: barsBetween('2024-01-02', '2025-03-03'), turns: 250 });
+const topOf = async (locator) => Math.round((await locator.boundingBox()).y);
+
+test('the reading shows before the prose, which streams in and can be stopped', async ({ app, model }) => {
+  const firstWords = gate();
+  model.reply = () => ({ steps: [firstWords.opened, 'The first sentence. The', gate().opened] });
+  await app.startAnalysis('AAPL');
+  await expect(app.shown('reading-card')).toContainText('Confidence');
+  await expect(app.shown('compact-chart')).toBeVisible();
+  await expect(app.shown('context-bar')).toContainText(/120 candles to .*test-model.*RSI/);
+  firstWords.open();
+  await expect(app.shown('reply-text')).toContainText('The first sentence.');
+  await app.button('Stop').tap();
+  await model.requests[0].closed;
+  await expect(app.lastReply()).toContainText('You stopped this reply');
+  await expect(app.shown('reply-text')).toContainText('The first sentence.');
+});
+
+test("a model's markdown stays text: no image, link or markup", async ({ app, page, model, context }) => {
+  const reply =
+    'See **this** ![a chart](http://127.0.0.1:9/a.png) and [a link](http://127.0.0.1:9/b) <img src="/x"> &amp; P&L.';
+  model.reply = () => reply;
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await app.analyse('AAPL');
+  await expect(app.shown('reply-text')).toContainText('See this a chart and a link <img src="/x">');
+  await expect(app.shown('reply-text').locator('img, a')).toHaveCount(0);
+  await app.button('Copy').tap();
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(reply);
+});
+
+test('a failing model leaves the conversation in History, and Retry fills the same reply', async ({ app, model }) => {
+  model.reply = () => ({ status: 500 });
+  await app.startAnalysis('AAPL');
+  await app.button('Retry').waitFor();
+  await app.open('/history');
+  await expect(app.shown('conversation')).toContainText('Needs retry');
+  await app.shown('conversation').tap();
+  model.reply = () => 'Back again.';
+  await app.button('Retry').tap();
+  await expect(app.shown('reply-text')).toHaveText(['Back again.']);
+});
+
+test('two replies stream at once while the user is elsewhere', async ({ app, model }) => {
+  const ending = gate();
+  model.reply = ({ prompt }) => ({
+    steps: [ending.opened, prompt.includes('NVDA') ? 'About chips.' : 'About phones.'],
+  });
+  await app.open();
+  for (const ticker of ['AAPL', 'NVDA']) {
+    await app.shown(`symbol-${ticker}`).tap();
+    await app.button('AI').tap();
+    await app.button(/Quick Outlook/).tap();
+    await app.button('Chart').tap();
+    await app.shown('chart').waitFor();
+    await app.button('Back').tap();
+  }
+  await app.tab('History').tap();
+  await expect(app.text('Replying')).toHaveCount(2);
+  ending.open();
+  await expect(app.shown('conversation').filter({ hasText: 'About phones.' })).toHaveCount(1);
+  await expect(app.shown('conversation').filter({ hasText: 'About chips.' })).toHaveCount(1);
+});
+
+test("two tabs keep each other's messages, and see a deletion", async ({ app, context, backend, model }) => {
+  await app.analyse('AAPL');
+  const other = appOn(await context.newPage(), backend.url);
+  await other.page.goto(app.page.url());
+  const ending = gate();
+  model.reply = () => ({ steps: ['So far. And', ending.opened, ' the rest.'] });
+  await app.send('From the first tab');
+  await expect(other.lastReply()).toContainText('So far.');
+  await expect(other.button('Retry')).toHaveCount(0);
+  await other.send('From the second tab');
+  ending.open();
+
+  const replies = ['A scripted reply.', 'So far. And the rest.', 'So far. And the rest.'];
+  for (const tab of [app, other]) await expect(tab.shown('reply-text')).toHaveText(replies);
+  await other.page.reload();
+  await expect(other.shown('question')).toHaveText([/first tab/, /second tab/]);
+
+  await other.open('/settings');
+  await other.button('Clear history').tap();
+  await other.button('Delete all').tap();
+  await expect(app.text('This conversation is gone')).toBeVisible();
+});
+
+test('a long thread opens at its end, and stays still while the user reads above', async ({
+  app,
+  page,
+  backend,
+  model,
+}) => {
+  await store(page, backend.url, longThread());
+  await app.open('/chat/long');
+  await expect(app.text(/^Answer 249/)).toBeInViewport();
+  await app.text('Question 230?').waitFor();
+  await expect(app.text(/^Answer 249/)).toBeInViewport();
+
+  const ending = gate();
+  model.reply = () => ({ steps: [ending.opened, 'A long answer. '.repeat(80)] });
+  await app.send('One more?');
+  await expect(app.text('One more?')).toBeInViewport();
+  await app.button('Show earlier messages').scrollIntoViewIfNeeded();
+  const oldest = app.text(await app.shown('question').first().locator('> :last-child').textContent());
+  await expect(oldest).toBeInViewport();
+  const top = await topOf(oldest);
+  ending.open();
+  await app.replyFinished();
+  expect(await topOf(oldest)).toBe(top);
+  await expect(app.shown('context-note')).toContainText('left out');
+
+  const shown = await app.shown('question').count();
+  await app.button('Show earlier messages').tap();
+  await expect(app.shown('question')).toHaveCount(shown + 20);
+  expect(Math.abs((await topOf(oldest)) - top)).toBeLessThanOrEqual(1);
+});
+
+test('History searches every message and opens at the match', async ({ app, page, backend }) => {
+  await store(page, backend.url, longThread());
+  await app.analyse('AAPL');
+  await app.open('/history');
+  await expect(app.shown('conversation')).toHaveCount(2);
+  await page.getByRole('searchbox').fill('answer 57.');
+  await expect(app.shown('conversation')).toHaveText([/Answer 57\./]);
+  await app.shown('conversation').tap();
+  await app.text('Question 40?').waitFor();
+  await expect(app.text(/^Answer 57\./)).toBeInViewport();
+
+  await app.ask('And now?');
+  await expect(app.text('And now?')).toBeInViewport();
+});
+
+test('a conversation outlives its template, the settings, the cache and the model', async ({
+  app,
+  page,
+  backend,
+  model,
+}) => {
+  await app.open('/template/new');
+  await app.field('Name').fill('Mine');
+  await app.field('Prompt').fill('Look for exhaustion in the move.');
+  await app.button('Save').tap();
+  await app.shown('symbol-AAPL').waitFor();
+  await app.analyse('AAPL', 'Mine');
+  const [address, card] = [page.url(), await app.shown('reading-card').textContent()];
+
+  await app.button('Chart').tap();
+  await app.button('AI').tap();
+  await expect(app.shown('template').first()).toContainText('Mine');
+  await app.button('Edit Mine').tap();
+  await app.button('Delete').tap();
+  await app.shown('confirmation').getByRole('button', { name: 'Delete' }).tap();
+  await expect(app.shown('template')).toHaveCount(3);
+  await app.button('Close').tap();
+  await app.button('Indicators').tap();
+  await app.field('RSI period').fill('7');
+  await app.button('Save').tap();
+  await expect(app.shown('rsi-legend')).toContainText('RSI 7');
+  await page.goto(`${backend.url}/favicon.ico`);
+  await page.evaluate(() =>
+    Object.keys(localStorage).forEach((key) => key.startsWith('cache/') && localStorage.removeItem(key)),
+  );
+  await backend.stop();
+  await backend.start({ MODEL_NAME: 'another-model' });
+
+  await page.goto(address);
+  await expect(app.shown('reading-card')).toHaveText(card);
+  await app.ask('Still?');
+  await expect(app.lastReply()).toContainText('another-model');
+  expect(model.requests.at(-1).prompt).toContain('Look for exhaustion in the move.');
+  await app.shown('context-bar').tap();
+  await expect(app.shown('rsi-legend')).toContainText('RSI 14');
+});
+
+test('a full disk keeps the typed question and says so', async ({ app, page }) => {
+  await app.analyse('AAPL');
+  await page.evaluate(() => {
+    Object.keys(localStorage).forEach((key) => key.startsWith('cache/') && localStorage.removeItem(key));
+    for (let size = 2 ** 22; size >= 1; size /= 2) {
+      try {
+        localStorage.setItem(`filler${size}`, 'x'.repeat(size));
+      } catch {}
+    }
+  });
+  await app.field('Your question').fill('Will this fit?');
+  await app.button('Send').tap();
+  await expect(app.text('Your question could not be saved')).toBeVisible();
+  await expect(app.field('Your question')).toHaveValue('Will this fit?');
+});

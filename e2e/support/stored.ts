@@ -1,0 +1,53 @@
+import { BUILT_IN_TEMPLATES, DEFAULT_INDICATOR_CONFIG } from '@chart-analyzer/core/contract';
+import { takeSnapshot } from '@chart-analyzer/core/indicators';
+import { readChart } from '@chart-analyzer/core/reading';
+
+const record = (data) => JSON.stringify({ version: 1, data });
+
+/** The keys and values of a conversation as the app stores it, for threads too long to type. */
+export function storedConversation({
+  id,
+  ticker,
+  bars,
+  turns,
+  answer = (n) => `Answer ${n}. The trend has not changed.`,
+}) {
+  const template = BUILT_IN_TEMPLATES[2];
+  const takenAt = new Date(bars.at(-1).t + 22 * 3_600_000);
+  const createdAt = takenAt.toISOString();
+  const snapshot = takeSnapshot(
+    { ticker, name: ticker, interval: '1D', bars, config: DEFAULT_INDICATOR_CONFIG, takenAt },
+    template,
+  );
+  const summary = { id, ticker, name: ticker, interval: '1D', templateId: template.id, templateName: template.name };
+  const message = (n, role, content) => ({
+    id: `${role}-${n}`,
+    conversationId: id,
+    role,
+    content,
+    status: 'done',
+    createdAt,
+  });
+  return [
+    [
+      `conversation/${id}`,
+      record({ ...summary, createdAt, updatedAt: createdAt, firstLine: `Thread ${id}`, unanswered: false }),
+    ],
+    [`basis/${id}`, record({ snapshot, template })],
+    [`reading/${id}`, record(readChart(snapshot))],
+    ...Array.from({ length: turns }, (_, n) => [
+      `turn/${id}/${String(n).padStart(6, '0')}.user-${n}`,
+      record({
+        sequence: n,
+        question: message(n, 'user', `Question ${n}?`),
+        reply: message(n, 'assistant', answer(n)),
+      }),
+    ]),
+  ];
+}
+
+/** Fills the browser's storage before the app next opens. */
+export async function store(page, url, entries) {
+  await page.goto(`${url}/favicon.ico`);
+  await page.evaluate((pairs) => pairs.forEach(([key, value]) => localStorage.setItem(key, value)), entries);
+}

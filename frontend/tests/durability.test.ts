@@ -1,0 +1,114 @@
+import fc from 'fast-check';
+import { CHART, launch, OUTLOOK } from './support/device';
+
+beforeAll(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+const conversation = fc.nat(1);
+const steps = fc.array(
+  fc.oneof(
+    { weight: 4, arbitrary: fc.record({ act: fc.constantFrom('ask', 'retry', 'draft'), conversation }) },
+    { weight: 1, arbitrary: fc.record({ act: fc.constantFrom('delete', 'stop'), conversation }) },
+    { weight: 4, arbitrary: fc.record({ act: fc.constant('wait'), ms: fc.constantFrom(500, 3000) }) },
+    { weight: 1, arbitrary: fc.record({ act: fc.constant('backend'), mode: fc.constantFrom('working', 'limited') }) },
+  ),
+  { minLength: 6, maxLength: 12 },
+);
+
+/** Plays the steps on two conversations, and notes what the user was told is saved or deleted. */
+async function play(app, script) {
+  const told = { ids: [], questions: [], deleting: new Set(), deleted: new Set() };
+  app.standIn.chunkMs = 80;
+  for (const slot of [0, 1]) void app.startAnalysis(CHART, OUTLOOK).then((id) => (told.ids[slot] = id));
+  await jest.advanceTimersByTimeAsync(500);
+  if (script.length % 2) await jest.advanceTimersByTimeAsync(3000);
+
+  for (const [order, { act, conversation: slot, ms = 0, mode }] of script.entries()) {
+    const id = told.ids[slot];
+    if (app.dead) break;
+    if (act === 'backend') app.standIn.mode = mode;
+    if (id && act === 'ask')
+      void app.ask(id, `Question ${order}`, () => told.questions.push([id, `Question ${order}`]));
+    if (id && act === 'retry') void app.retry(id, app.heldThread(id)?.turnIds.at(-1) ?? '');
+    if (id && act === 'draft') app.setDraft(id, `Draft ${order}`);
+    if (id && act === 'stop') app.stopReply(id);
+    if (id && act === 'delete') {
+      told.deleting.add(id);
+      void app.deleteConversation(id).then((removed) => removed && told.deleted.add(id));
+    }
+    await jest.advanceTimersByTimeAsync(ms);
+  }
+  await jest.advanceTimersByTimeAsync(3000);
+  jest.clearAllTimers();
+  return told;
+}
+
+async function checkRelaunch(before, told) {
+  const app = launch(before.disk);
+  await app.loadStoredState();
+  await jest.advanceTimersByTimeAsync(0);
+  await app.syncSummaries();
+  const { conversations, unreadable } = app.useSummaries.getState();
+  expect(unreadable).toBe(0);
+
+  const owners = [...app.disk.keys()]
+    .filter((key) => /^(basis|reading|draft|turn)\//.test(key))
+    .map((key) => key.split('/')[1]);
+  expect(owners.filter((id) => !conversations.has(id))).toEqual([]);
+  for (const id of told.deleted) expect(conversations.has(id)).toBe(false);
+  for (const id of told.ids) if (id && !told.deleting.has(id)) expect(conversations.has(id)).toBe(true);
+
+  for (const id of conversations.keys()) {
+    const turns = await app.turnsOf(id);
+    const asked = told.questions.filter(([owner]) => owner === id).map(([, question]) => question);
+    expect(turns.map(({ question }) => question.content)).toEqual([OUTLOOK.promptText, ...asked]);
+
+    for (const [index, turnId] of app.heldThread(id).turnIds.entries()) {
+      const { reply } = turns[index];
+      const seen = before.heldThread(id)?.turns[turnId]?.reply;
+      expect(['done', 'failed']).toContain(reply.status);
+      expect(reply.content).toBe(JSON.parse(app.disk.get(`turn/${id}/${turnId}`)).data.reply.content);
+      if (seen?.status === 'done' && !before.notices.includes('The reply could not be saved'))
+        expect(reply).toEqual(seen);
+      if (reply.status === 'failed') await Promise.all([app.retry(id, turnId), jest.advanceTimersByTimeAsync(1000)]);
+    }
+    expect((await app.turnsOf(id)).map(({ reply }) => reply.status)).toEqual(turns.map(() => 'done'));
+  }
+}
+
+const FAULTS = {
+  'the app is killed': (count, at) => (count === at ? 'kill' : undefined),
+  'one write fails': (count, at) => (count === at ? 'fail' : undefined),
+  'a write fails, and again when retried': (count, at) => (count === at || count === at + 1 ? 'fail' : undefined),
+  'the store stops working': (count, at) => (count >= at ? 'fail' : undefined),
+};
+
+test.each(Object.entries(FAULTS))(
+  'nothing is lost, doubled or brought back when %s, at any write',
+  async (_, faultAt) => {
+    await fc.assert(
+      fc.asyncProperty(steps, async (script) => {
+        for (let at = 0, reached = true; reached; at++) {
+          let count = 0;
+          const app = launch(new Map(), () => faultAt(count++, at));
+          await checkRelaunch(app, await play(app, script));
+          reached = count > at;
+        }
+      }),
+      {
+        seed: 7,
+        numRuns: 3,
+        endOnFailure: true,
+        examples: [
+          [
+            [
+              { act: 'ask', conversation: 0 },
+              { act: 'wait', ms: 500 },
+              { act: 'delete', conversation: 0 },
+            ],
+          ],
+        ],
+      },
+    );
+  },
+);
