@@ -31,9 +31,9 @@ export async function fingersOn(page) {
     },
 
     /** Rests before lifting, so that nothing is flung. */
-    async drag(from, to) {
+    async drag(from, to, steps?) {
       await fingers.down(...from);
-      await fingers.glide(from, to);
+      await fingers.glide(from, to, steps);
       await page.waitForTimeout(150);
       await fingers.move(...to.map(({ x, y }) => ({ x: x + 0.5, y })));
       await fingers.up();
