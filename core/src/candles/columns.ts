@@ -1,14 +1,16 @@
 import type { Bar, CandleColumns } from '../contract/index.ts';
 
 export function toColumns(bars: readonly Bar[]): CandleColumns {
-  return {
-    t: bars.map((bar) => bar.t),
-    o: bars.map((bar) => bar.o),
-    h: bars.map((bar) => bar.h),
-    l: bars.map((bar) => bar.l),
-    c: bars.map((bar) => bar.c),
-    v: bars.map((bar) => bar.v),
-  };
+  const columns: CandleColumns = { t: [], o: [], h: [], l: [], c: [], v: [] };
+  for (const { t, o, h, l, c, v } of bars) {
+    columns.t.push(t);
+    columns.o.push(o);
+    columns.h.push(h);
+    columns.l.push(l);
+    columns.c.push(c);
+    columns.v.push(v);
+  }
+  return columns;
 }
 
 export function toBars({ t, o, h, l, c, v }: CandleColumns): Bar[] {

@@ -1,7 +1,10 @@
 import type { StreamStatus, Tick } from '@chart-analyzer/core/contract';
 import { api } from '@/services/api';
 import { checkBackend } from '@/services/connection';
+import { throttled } from '@/services/throttle';
 
+/** Faster than a price can be read, and slow enough to leave the chart's gestures their time. */
+const TRADES_EVERY_MS = 100;
 const SILENCE_MS = 60_000;
 const MAX_BACKOFF_MS = 30_000;
 
@@ -9,7 +12,7 @@ export type FeedState = 'connecting' | 'waiting' | 'live' | 'stale' | 'closed' |
 
 export interface FeedListener {
   onState(state: FeedState): void;
-  /** At most once a frame. */
+  /** In batches, however fast they come. */
   onTrades(ticks: Tick[]): void;
   /** Trades may have been missed, or the day's candle has been finished: time to fetch again. */
   onGap(): void;
@@ -25,7 +28,7 @@ export function followTrades(ticker: string, listener: FeedListener): () => void
   let state: FeedState = 'connecting';
   let failures = 0;
   let pending: Tick[] = [];
-  let frame: number | undefined;
+  const handOver = throttled(flush, TRADES_EVERY_MS);
   /** Either the wait for a trade or the wait to reconnect; never both. */
   let timer: ReturnType<typeof setTimeout> | undefined;
   let close = () => {};
@@ -42,7 +45,6 @@ export function followTrades(ticker: string, listener: FeedListener): () => void
   function flush() {
     const ticks = pending;
     pending = [];
-    frame = undefined;
     listener.onTrades(ticks);
     if (state === 'live') after(SILENCE_MS, reconnect);
   }
@@ -70,7 +72,7 @@ export function followTrades(ticker: string, listener: FeedListener): () => void
         failures = 0;
         become('live');
         pending.push(event);
-        frame ??= requestAnimationFrame(flush);
+        handOver.soon();
       },
       onDrop() {
         void checkBackend();
@@ -84,6 +86,6 @@ export function followTrades(ticker: string, listener: FeedListener): () => void
   return () => {
     close();
     clearTimeout(timer);
-    if (frame !== undefined) cancelAnimationFrame(frame);
+    handOver.cancel();
   };
 }

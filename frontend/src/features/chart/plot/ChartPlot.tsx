@@ -5,12 +5,13 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { color, outlined, radius } from '@/constants/tokens';
 import { listenToBrowser } from './browser-input';
+import { DateAxis } from './DateAxis';
 import { arrangePanes } from './frame';
 import { chartGestures } from './gestures';
 import type { PlotData } from './pane';
+import { PaneLayer } from './PaneLayer';
 import { Readouts } from './Readouts';
 import { buildScene } from './scene';
-import { SceneLayers } from './SceneLayers';
 import { useCamera } from './use-camera';
 
 interface Props {
@@ -56,7 +57,10 @@ function SizedPlot({ data, initialCount, compact = false, onNeedOlder, size }: P
       style={styles.surface}
     >
       <View style={styles.layers}>
-        <SceneLayers key={`${anchor.back} ${anchor.count}`} scene={scene} frame={frame} camera={camera} />
+        {scene.panes.map((pane) => (
+          <PaneLayer key={pane.id} pane={pane} sweep={scene.sweep} camera={camera} gutter={frame.gutter} />
+        ))}
+        <DateAxis key={scene.sweep.key} scene={scene} camera={camera} top={frame.height} />
         <Readouts data={data} frame={frame} scene={scene} camera={camera} />
       </View>
     </View>

@@ -33,7 +33,7 @@ function AxisLabel({ value, shift, text, range, height, avoids, style }: LabelPr
     return { opacity: 1, transform: [{ translateY: Math.round(y - TAG_HEIGHT / 2) }] };
   });
   return (
-    <Animated.Text {...PLOT_TEXT} style={[plotStyles.text, plotStyles.moving, styles.label, style, position]}>
+    <Animated.Text {...PLOT_TEXT} style={[plotStyles.text, styles.label, style, position]}>
       {text}
     </Animated.Text>
   );
@@ -72,6 +72,6 @@ export function ValueAxis({ pane, range, gutter }: { pane: PaneScene; range: Sha
 
 const styles = StyleSheet.create({
   axis: { position: 'absolute', right: 0 },
-  label: { left: 1, top: 0 },
+  label: { position: 'absolute', left: 1, top: 0 },
   tick: { paddingLeft: 4 },
 });

@@ -14,6 +14,8 @@ const MAX_ZOOM_DRIFT = 1.25;
 
 /** The anchor's width, plus the part that is drawn to the left of it. */
 export interface Sweep {
+  /** What is drawn is mounted afresh under it, so that new paths and their transform appear in the same frame. */
+  key: string;
   anchor: Viewport;
   width: number;
   left: number;
@@ -72,7 +74,7 @@ export function buildScene(data: PlotData, { panes, width }: Frame, anchor: View
   const first = Math.max(0, Math.floor(newest - anchor.back - anchor.count - margin));
   const slot = width / anchor.count;
   const left = Math.ceil(width * OVERSCAN);
-  const sweep: Sweep = { anchor, width, left, drawnWidth: left * 2 + width };
+  const sweep: Sweep = { key: `${anchor.back} ${anchor.count}`, anchor, width, left, drawnWidth: left * 2 + width };
   const x = (index: number) => left + xOfAge(newest - index, anchor, width);
 
   function drawPane(pane: PlacedPane) {

@@ -1,5 +1,7 @@
-import { useCallback, useMemo, useState } from 'react';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useEffect, useMemo, useState } from 'react';
+import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { hasDrifted } from './scene';
 import { clamp, MAX_VISIBLE, MIN_VISIBLE, type Viewport } from './viewport';
 
 export interface Point {
@@ -21,6 +23,8 @@ export interface Camera {
   grip: SharedValue<Grip | null>;
   /** Draws the chart afresh for the viewport as it now stands. */
   anchorHere(): void;
+  /** The same as a worklet, for use on every frame: it does nothing while a redraw is on its way. */
+  askToRedraw(): void;
 }
 
 export function useCamera(initialCount: number): [Camera, Viewport] {
@@ -29,14 +33,25 @@ export function useCamera(initialCount: number): [Camera, Viewport] {
   const count = useSharedValue(anchor.count);
   const pointer = useSharedValue<Point | null>(null);
   const grip = useSharedValue<Grip | null>(null);
+  const asked = useSharedValue(false);
 
-  const anchorHere = useCallback(() => {
-    const now = { back: back.get(), count: count.get() };
-    setAnchor((before) => (before.back === now.back && before.count === now.count ? before : now));
-  }, [back, count]);
+  const camera = useMemo(() => {
+    const anchorHere = () => setAnchor({ back: back.get(), count: count.get() });
+    const askToRedraw = () => {
+      'worklet';
+      if (asked.get()) return;
+      asked.set(true);
+      scheduleOnRN(anchorHere);
+    };
+    return { back, count, pointer, grip, anchorHere, askToRedraw };
+  }, [back, count, pointer, grip, asked]);
 
-  return [
-    useMemo(() => ({ back, count, pointer, grip, anchorHere }), [back, count, pointer, grip, anchorHere]),
-    anchor,
-  ];
+  const { askToRedraw } = camera;
+  useAnimatedReaction(
+    () => hasDrifted({ back: back.get(), count: count.get() }, anchor),
+    (drifted) => drifted && askToRedraw(),
+  );
+  useEffect(() => asked.set(false), [anchor, asked]);
+
+  return [camera, anchor];
 }

@@ -3,13 +3,13 @@ import { api } from '@/services/api';
 import { checkBackend, explainFailure } from '@/services/connection';
 import { ApiFailure } from '@/services/market-api';
 import { trySaving } from '@/services/notices';
+import { throttled } from '@/services/throttle';
 import { conversationRecords, readingRecords, turnId, type Reply, type Turn } from '@/storage/conversation-records';
 import { saveTurn } from '@/storage/conversations';
 import { firstLineOf } from './first-line';
 import { requestFor } from './request';
 import { noteActivity } from './summaries';
 import { changeThread, heldThread, INTERRUPTED, isUnfinished, loadTurns, showTurn } from './threads';
-import { throttled } from './throttle';
 
 const SHOW_EVERY_MS = 40;
 const SAVE_EVERY_MS = 400;
