@@ -41,6 +41,8 @@ export default defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
+  // Playwright reads a fixture's needs from its first parameter, which must be a pattern even when empty.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   {
     files: ['core/src/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: ['node:*', 'react', 'react-*', 'expo*'] }] },

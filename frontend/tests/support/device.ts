@@ -64,6 +64,7 @@ export function launch(disk = new Map(), beforeChange = () => undefined) {
   const modules = [
     'services/stand-in-api',
     'storage/cache',
+    'storage/conversation-records',
     'features/chart/data/candle-store',
     'features/chart/data/live-feed',
     'features/chat/state/deletion',
