@@ -1,5 +1,7 @@
 import { formatPeriod } from '@chart-analyzer/core/format';
 import type { AlertKind } from '@chart-analyzer/core/indicators';
+import { StyleSheet } from 'react-native';
+import { Label } from '@/components/ui/Label';
 import { Row } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import type { Tone } from '@/constants/tokens';
@@ -7,8 +9,8 @@ import type { PlotData } from './plot/pane';
 
 const RECENT_CANDLES = 5;
 const WORDS: Record<AlertKind, [text: string, tone: Tone]> = {
-  rsi_overbought: ['RSI turned overbought', 'falling'],
-  rsi_oversold: ['RSI turned oversold', 'rising'],
+  rsi_overbought: ['RSI overbought', 'falling'],
+  rsi_oversold: ['RSI oversold', 'rising'],
   macd_bull_cross: ['MACD crossed up', 'rising'],
   macd_bear_cross: ['MACD crossed down', 'falling'],
 };
@@ -20,13 +22,23 @@ export function Alerts({ data: { events, candles, interval }, forming }: { data:
   const latest = ['rsi', 'macd'].flatMap((indicator) =>
     recent.filter(({ kind }) => kind.startsWith(indicator)).slice(-1),
   );
-  if (!latest.length) return null;
   return (
-    <Row testID="alerts" wrap gap={6} aria-live="polite">
+    <Row testID="alerts" wrap gap={6} aria-live="polite" style={styles.row}>
+      {!latest.length && (
+        <Label variant="small" tone="muted">
+          No RSI or MACD alert in the last {RECENT_CANDLES} candles
+        </Label>
+      )}
       {latest.map(({ kind, index, candleT }) => {
-        const when = forming && index === newest ? 'provisional' : formatPeriod(candleT, interval);
+        const when =
+          forming && index === newest
+            ? 'provisional'
+            : formatPeriod(candleT, interval).replace(/^week of |, \d+$/g, '');
         return <Pill key={kind} text={`${WORDS[kind][0]} · ${when}`} tone={WORDS[kind][1]} />;
       })}
     </Row>
   );
 }
+
+// The row keeps its height, so that a provisional alert coming and going does not resize the chart.
+const styles = StyleSheet.create({ row: { minHeight: 24 } });

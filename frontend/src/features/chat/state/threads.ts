@@ -1,5 +1,6 @@
 import type { Reading } from '@chart-analyzer/core/contract';
 import { create } from 'zustand';
+import { showProblem } from '@/services/notices';
 import {
   basisRecords,
   conversationRecords,
@@ -92,6 +93,8 @@ export async function openThread(id: string): Promise<void> {
     readingRecords.readMany([id]),
     turnRecords(id).ids(),
   ]);
+  if (readings.unreadable.length)
+    showProblem('The stored reading cannot be read', 'It was left as it is. The messages are all here.');
   const exists = await conversationRecords.has(id);
   const thread: Thread = { turnIds: turnIds.sort(), turns: {}, reading: readings.records.get(id), ...heldThread(id) };
   useThreads.setState({ [id]: exists ? { ...thread, basis: bases.records.get(id) } : 'deleted' });
