@@ -62,7 +62,7 @@ export function Page({ title, subtitle, tab, wide, headerRight, children }: Prop
               Offline
             </Label>
             <Label variant="small" tone="caution" style={styles.offlineDetail}>
-              Showing what is saved on this device
+              Showing saved data
             </Label>
           </Row>
         )}

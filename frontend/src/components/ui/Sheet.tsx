@@ -11,6 +11,10 @@ import { Row } from './Layout';
 // The sheet's own input throws on blur under react-native-web.
 export const SheetInput = Platform.OS === 'web' ? TextInput : BottomSheetTextInput;
 
+// A browser scrolls a hidden overflow to reach a focused field, which leaves the sheet out of place. So on the web
+// the sheet is detached, which turns its own clipping off, and is clipped in a way that cannot scroll.
+const UNSCROLLABLE = Platform.select<object>({ web: { overflow: 'clip' } });
+
 interface Props {
   title: string;
   height: number | `${number}%`;
@@ -28,7 +32,7 @@ export function Sheet({ title, height, onClose, guarded, action, children }: Pro
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.scrim}>
-        <View style={styles.column}>
+        <View style={[styles.column, UNSCROLLABLE]}>
           <Pressable
             accessible={false}
             tabIndex={-1}
@@ -47,6 +51,7 @@ export function Sheet({ title, height, onClose, guarded, action, children }: Pro
             enableContentPanningGesture={Platform.OS !== 'web'}
             keyboardBlurBehavior="restore"
             onClose={onClose}
+            detached={Platform.OS === 'web'}
             backgroundStyle={styles.background}
             handleIndicatorStyle={styles.handle}
           >

@@ -41,7 +41,6 @@ export function IndicatorsSheet({ ticker, onClose }: { ticker?: string; onClose(
       error={errors[path]}
       onChangeText={(text) => setForm({ ...form, [path]: text })}
       inputMode={DECIMAL_FIELDS.includes(path) ? 'decimal' : 'numeric'}
-      selectTextOnFocus
       frameStyle={styles.field}
     />
   );

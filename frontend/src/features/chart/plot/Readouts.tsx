@@ -50,6 +50,9 @@ export function Readouts({ data, frame, scene, camera: { pointer } }: Props) {
     },
   );
 
+  const [firstYear, lastYear] = [scene.shown.from, scene.shown.to].map((i) =>
+    new Date(data.candles.t[i]).getUTCFullYear(),
+  );
   const newest = data.candles.t.length - 1;
   const index = point
     ? clamp(newest - ageAtX(point.x, scene.sweep.anchor, frame.width), scene.shown.from, scene.shown.to)
@@ -58,9 +61,12 @@ export function Readouts({ data, frame, scene, camera: { pointer } }: Props) {
     <>
       <Legends frame={frame} index={index} />
       <View style={[styles.dateRule, { top: frame.height }]}>
-        <Text {...PLOT_TEXT} aria-hidden style={[plotStyles.text, styles.year, { width: frame.gutter }]}>
-          {new Date(data.candles.t[scene.shown.to]).getUTCFullYear()}
-        </Text>
+        {/* Across a new year, the axis itself names it. */}
+        {firstYear === lastYear && (
+          <Text {...PLOT_TEXT} aria-hidden style={[plotStyles.text, styles.year, { width: frame.gutter }]}>
+            {lastYear}
+          </Text>
+        )}
       </View>
       {point && <Crosshair data={data} frame={frame} scene={scene} index={index} y={point.y} />}
     </>

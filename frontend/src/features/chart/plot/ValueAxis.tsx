@@ -29,7 +29,7 @@ function AxisLabel({ value, shift, text, range, height, avoids, style }: LabelPr
     const y = yOfValue(value, now, height) + shift;
     const covered = avoids.some((tag) => Math.abs(yOfValue(tag.value, now, height) + tag.shift - y) < TAG_HEIGHT - 2);
     // A hidden label is parked, so that its style stops changing.
-    if (covered || y < EDGE || y > height - EDGE) return { opacity: 0, transform: [{ translateY: 0 }] };
+    if (covered || y - shift < EDGE || y - shift > height - EDGE) return { opacity: 0, transform: [{ translateY: 0 }] };
     return { opacity: 1, transform: [{ translateY: Math.round(y - TAG_HEIGHT / 2) }] };
   });
   return (

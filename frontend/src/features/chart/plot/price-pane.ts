@@ -4,7 +4,7 @@ import { legendEntry, type Pane, type PlotData } from './pane';
 import { dashedShape, lineShape } from './pen';
 import { decimalsOf, multiplesWithin, roundStep } from './ticks';
 
-const TICK_SPACING = 34;
+const TICK_SPACING = 28;
 const MARKS = {
   target: { label: 'Target', line: color.ai, ink: tones.ai.ink },
   invalidation: { label: 'Invalidation', line: color.caution, ink: color.caution },
@@ -87,10 +87,14 @@ export function pricePane({ candles, series, config, marks = [], analysedAt }: P
         averages.flatMap(({ period, values, ink }, slot) =>
           legendEntry(`${slot ? '' : 'SMA '}${period}:`, values[i], ink, formatPrice),
         ),
-        [
-          ...legendEntry(`Bollinger ${config.bbPeriod}, ${config.bbDev}:`, bbLower?.[i], chartColor.bands, formatPrice),
-          ...legendEntry('to', bbUpper?.[i], chartColor.bands, formatPrice),
-        ],
+        bbLower && bbUpper
+          ? legendEntry(
+              `Bollinger ${config.bbPeriod}, ${config.bbDev}:`,
+              bbLower[i],
+              chartColor.bands,
+              (lower) => `${formatPrice(lower)} to ${formatPrice(bbUpper[i])}`,
+            )
+          : [],
         [
           ...markKinds.map((kind) => ({ text: MARKS[kind].label, ink: MARKS[kind].ink })),
           ...(analysedAt === undefined ? [] : [{ text: 'Analysis date', ink: color.prose }]),
