@@ -1,9 +1,2 @@
 // Everything that the first screen can do without. The web twin fetches it once Markets is showing.
-
-export { GestureHandlerRootView as GestureRoot } from 'react-native-gesture-handler';
-export { ChartScreen } from '@/features/chart/ChartScreen';
-export { ChatScreen } from '@/features/chat/ChatScreen';
-export { SnapshotScreen } from '@/features/chat/SnapshotScreen';
-export { HistoryTab } from '@/features/history/HistoryTab';
-export { SettingsTab } from '@/features/settings/SettingsTab';
-export { TemplateEditor } from '@/features/templates/TemplateEditor';
+export * from './secondary-screens';

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { Page, pageContent } from '@/components/ui/Page';
 import { FailurePanel, LoadingBlock } from '@/components/ui/Placeholders';
 import { useDirectories } from '@/features/markets/listing-store';
-import type * as Screens from './later-screens';
+import type * as Screens from './secondary-screens';
 
 // One chunk rather than one a route: the bundler loads whatever two chunks share with the first screen, and that
 // would be the animation and gesture libraries. It also leaves every screen ready for when the network goes.
@@ -12,7 +12,7 @@ import type * as Screens from './later-screens';
 const useChunk = create<{ screens?: typeof Screens; failed?: boolean }>(() => ({}));
 
 function fetchChunk(): void {
-  import('./later-screens.tsx').then(
+  import('./secondary-screens').then(
     (screens) => useChunk.setState({ screens }),
     () => useChunk.setState({ failed: true }),
   );
