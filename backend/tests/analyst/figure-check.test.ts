@@ -99,6 +99,7 @@ describe('a contradiction is corrected', () => {
     ['As you can see, RSI is 88.', `As you can see, RSI is ${rsi} (corrected).`],
     ['The target is $250 for ACME.', 'The target is $200.70 (corrected) for ACME.'],
     ['The close of ACME on March 3 was 99.5.', `The close of ACME on March 3 was ${close} (corrected).`],
+    ['Watch $211.20, the target price.', 'Watch $200.70 (corrected), the target price.'],
     ['I have 90% confidence.', 'I have 45% (corrected) confidence.'],
     ['There is a 90% chance of reaching the target.', 'There is a 45% (corrected) chance of reaching the target.'],
     ['The 80% range is 195.78 to 240.', 'The 80% range is 195.78 to 218.31 (corrected).'],

@@ -59,10 +59,11 @@ export function findClaims(sentence: string, dates: NamedDate[]): Claim[] {
     const carries = from === before?.figure.end && AND_AGAIN.test(link) && /\w|[–-]/.test(link);
     const carried = carries ? before.subject?.replace('rangeLow', 'rangeHigh') : undefined;
     const namedBefore = from === mention?.end && LINK.test(link.replace(TICKER, '')) ? mention : undefined;
-    // "The $170 target", "57% confidence".
-    const namedAfter = mentions.find(
-      ({ at, subject }) => at >= figure.end && /target|confidence/.test(subject) && !text.slice(figure.end, at).trim(),
-    );
+    // "The $170 target", "57% confidence", "at $170, the target."
+    const namedAfter = mentions.find(({ at, end, subject }) => {
+      const gap = at >= figure.end && /target|confidence/.test(subject) ? text.slice(figure.end, at) : 'none';
+      return !gap.trim() || (/^ *, the +$/.test(gap) && /^ *[.,]/.test(text.slice(end)));
+    });
     const subject = (namedAfter ?? namedBefore)?.subject ?? carried;
     if (subject !== 'horizon' && figure.unit !== '$' && UNIT_AFTER.test(rest)) continue;
 

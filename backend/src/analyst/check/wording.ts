@@ -64,7 +64,7 @@ const side: Rule = (text, dates, { briefing: { snapshot, since } }) => {
 function outcome(name: 'target' | 'invalidation'): Rule {
   const touched = '(?:hit|reach(?:ed)?|touch(?:ed)?|met)';
   const pattern = new RegExp(
-    String.raw`\b(?:(?:has|have|had|did)(?:n['’]t)?|it|price|stock|never)(?: (?:not|yet|already|since|indeed))* ${touched} (?:the|its|that) (?:\S+ )?${name}|\b(?:the|its) (?:price )?${name}(?: (?:level|price|of|at|[$\d.,()]+))* (?:was|has|had)(?:n['’]t)?(?: (?:not|never|yet|already|been|indeed))* ${touched}`,
+    String.raw`\b(?:(?:has|have|had|did)(?:n['’]t)?|it|price|stock|never)(?: (?:not|yet|already|since|indeed))* ${touched} (?:the|its|that|this) (?:\S+ )?${name}|\b(?:the|its) (?:price )?${name}(?: (?:level|price|of|at|[$\d.,()]+))* (?:was|has|had)(?:n['’]t)?(?: (?:not|never|yet|already|been|indeed))* ${touched}`,
   );
   return (text, dates, { briefing: { since, snapshot, reading } }) => {
     const stated = pattern.exec(text)?.[0];

@@ -13,13 +13,19 @@ export interface Passage {
 }
 
 const RUN_ON_PIECE = /[^]{1,400}(?:\s|$)|[^]{1,400}/gu;
+/** Past these, which few real replies reach, a message is cut coarsely and then not searched, to bound the work. */
+const MOST_SENTENCES = 120;
+const LONGEST_MESSAGE = 40_000;
 const LONGEST_BARE_REPLY = 40;
 const BARE_FIGURE_RARITY = 0.6;
 
-function sentencesOf(text: string): string[] {
-  return splitSentences(text)
-    .flatMap((sentence) => (sentence.length > 400 ? sentence.match(RUN_ON_PIECE)! : sentence))
-    .map((sentence) => sentence.trim())
+function sentencesOf(whole: string): string[] {
+  const text = whole.slice(0, LONGEST_MESSAGE);
+  const sentences = splitSentences(text);
+  const pieces = sentences.length > MOST_SENTENCES ? [text] : sentences;
+  return pieces
+    .flatMap((piece) => (piece.length > 400 ? piece.match(RUN_ON_PIECE)! : piece))
+    .map((piece) => piece.trim())
     .filter(Boolean);
 }
 

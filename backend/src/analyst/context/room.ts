@@ -27,6 +27,7 @@ const CUT_MARK = ' […]';
 export function clip(text: string, room: number, count: Count): string {
   if (count(text) <= room) return text;
   const opening = (pieces: string[]) => takeWhileFits(pieces, room - count(CUT_MARK), count).taken.join('');
-  const kept = opening(splitSentences(text)).trim() || opening(text.match(/\s*\S{1,20}/gu) ?? []);
+  const start = text.slice(0, Math.max(0, room) * MOST_CHARACTERS_A_TOKEN);
+  const kept = opening(splitSentences(start)).trim() || opening(start.match(/\s*\S{1,20}/gu) ?? []);
   return kept + CUT_MARK;
 }
