@@ -3,15 +3,25 @@ import { barsBetween } from '../backend/tests/market/bars.ts';
 import { appOn } from './support/app.ts';
 import { LAUNCH, PHONE } from './support/browser.ts';
 import { fingersOn } from './support/fingers.ts';
+import { storedKeys, storedText } from './support/records.ts';
 import { expect, gate, test } from './support/test.ts';
 
 const GREEN = 'rgb(34, 197, 94)';
 const GREY = 'rgb(148, 163, 184)';
 
-/** Runs a whole browser on a lasting profile, and quits it afterwards. */
+/** Runs a whole browser on a lasting profile, and kills it afterwards, with no chance to save. */
 async function inBrowser(backend, steps) {
   const browser = await chromium.launchPersistentContext(`${backend.folder}/profile`, { ...LAUNCH, ...PHONE });
-  await steps(appOn(browser.pages()[0], backend.url)).finally(() => browser.close());
+  const session = await browser.browser().newBrowserCDPSession();
+  const { processInfo } = await session.send('SystemInfo.getProcessInfo');
+  try {
+    await steps(appOn(browser.pages()[0], backend.url));
+  } finally {
+    const closed = browser.waitForEvent('close');
+    // Playwright gives the browser a process group of its own.
+    process.kill(-processInfo.find(({ type }) => type === 'browser').id, 'SIGKILL');
+    await closed;
+  }
 }
 
 async function reopenFromHistory(app) {
@@ -126,6 +136,7 @@ test('8. Continue later', async ({ backend }) => {
     await app.analyse('AAPL');
     await app.ask('My stop is 151.25');
     await app.field('Your question').fill('What did I say my stop was?');
+    await expect.poll(() => storedText(app.page)).toContain('my stop was?');
     replies = await app.shown('reply-text').allTextContents();
   });
   await inBrowser(backend, async (app) => {
@@ -145,9 +156,7 @@ test.describe(() => {
       await app.analyse('AAPL');
       model.reply = () => ({ steps: ['Half of an answer. And', gate().opened] });
       await app.send('Why?');
-      await app.page.waitForFunction(() =>
-        Object.values(localStorage).some((value) => value.includes('Half of an answer')),
-      );
+      await expect.poll(() => storedText(app.page)).toContain('Half of an answer');
     });
     await inBrowser(backend, async (app) => {
       await reopenFromHistory(app);
@@ -194,7 +203,9 @@ test('11. Delete', async ({ backend }) => {
   await inBrowser(backend, async (app) => {
     await app.open('/history');
     await expect(app.text('No analyses yet')).toBeVisible();
-    expect((await app.storedKeys()).filter((key) => /^(conversation|basis|reading|turn|draft)/.test(key))).toEqual([]);
+    expect((await storedKeys(app.page)).filter((key) => /^(conversation|basis|reading|turn|draft)/.test(key))).toEqual(
+      [],
+    );
     await app.button('Go to Markets').tap();
     await expect(app.shown('symbol-AAPL')).toBeVisible();
   });

@@ -1,6 +1,7 @@
 import { barsBetween } from '../backend/tests/market/bars.ts';
 import { appOn } from './support/app.ts';
-import { store, storedConversation } from './support/stored.ts';
+import { clearCache, store } from './support/records.ts';
+import { storedConversation } from './support/stored.ts';
 import { expect, gate, test } from './support/test.ts';
 
 test.use({ analyst: 'model' });
@@ -164,10 +165,7 @@ test('a conversation outlives its template, the settings, the cache and the mode
   await app.field('RSI period').fill('7');
   await app.button('Save').tap();
   await expect(app.shown('rsi-legend')).toContainText('RSI 7');
-  await page.goto(`${backend.url}/favicon.ico`);
-  await page.evaluate(() =>
-    Object.keys(localStorage).forEach((key) => key.startsWith('cache/') && localStorage.removeItem(key)),
-  );
+  await clearCache(page, backend.url);
   await backend.stop();
   await backend.start({ MODEL_NAME: 'another-model' });
 
@@ -183,12 +181,9 @@ test('a conversation outlives its template, the settings, the cache and the mode
 test('a full disk keeps the typed question and says so', async ({ app, page }) => {
   await app.analyse('AAPL');
   await page.evaluate(() => {
-    Object.keys(localStorage).forEach((key) => key.startsWith('cache/') && localStorage.removeItem(key));
-    for (let size = 2 ** 22; size >= 1; size /= 2) {
-      try {
-        localStorage.setItem(`filler${size}`, 'x'.repeat(size));
-      } catch {}
-    }
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The disk is full', 'QuotaExceededError');
+    };
   });
   await app.field('Your question').fill('Will this fit?');
   await app.button('Send').tap();

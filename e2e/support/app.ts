@@ -38,7 +38,6 @@ export function appOn(page, url) {
       const [, count, from, to] = /^(\d+) candles, (.+) to (.+)$/.exec(await shown('chart').getAttribute('aria-label'));
       return { count: Number(count), from, to };
     },
-    storedKeys: () => page.evaluate(() => Object.keys(localStorage)),
   };
   return app;
 }

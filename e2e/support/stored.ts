@@ -45,9 +45,3 @@ export function storedConversation({
     ]),
   ];
 }
-
-/** Fills the browser's storage before the app next opens. */
-export async function store(page, url, entries) {
-  await page.goto(`${url}/favicon.ico`);
-  await page.evaluate((pairs) => pairs.forEach(([key, value]) => localStorage.setItem(key, value)), entries);
-}

@@ -29,7 +29,7 @@ const chartRecords = collection(
 );
 const recentRecords = collection(CACHE_FOLDER, z.array(z.string()));
 
-// Rows rather than objects: thousands of repeated field names would take a fifth of a browser's storage.
+// Rows rather than objects: repeated field names would bring a long list near the 2 MB that Android can read.
 const listingRecords = collection(
   CACHE_FOLDER,
   z.object({

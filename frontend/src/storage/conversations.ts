@@ -10,10 +10,11 @@ import {
   type Conversation,
   type Turn,
 } from './conversation-records';
-import { listFolders, splitKey } from './disk';
+import { askToKeepStorage } from './device-store';
+import { listFolders, removeKeys, splitKey } from './disk';
 import { heldLocks } from './other-tabs';
 
-// Writes to several keys can be torn on iOS and the web. So a conversation's own record is written last and
+// Writes to several keys can be torn on iOS. So a conversation's own record is written last and
 // removed first, and whatever is left without one is swept away.
 
 const partRecords = [basisRecords, readingRecords, draftRecords];
@@ -25,6 +26,7 @@ export function turnLock(conversationId: string, id: string): string {
 
 export async function createConversation(conversation: Conversation, basis: Basis, firstTurn: Turn): Promise<void> {
   const { id } = conversation;
+  askToKeepStorage();
   try {
     await basisRecords.write(id, basis);
     await turnRecords(id).write(turnId(firstTurn), firstTurn);
@@ -41,8 +43,8 @@ export function saveTurn(turn: Turn): Promise<void> {
 }
 
 async function removeParts(ids: string[]): Promise<void> {
-  for (const records of partRecords) await records.remove(ids);
-  for (const turns of ids.map(turnRecords)) await turns.remove(await turns.ids());
+  const turnKeys = await Promise.all(ids.map(turnRecords).map(async (turns) => (await turns.ids()).map(turns.keyOf)));
+  await removeKeys([...partRecords.flatMap((records) => ids.map(records.keyOf)), ...turnKeys.flat()]);
 }
 
 export async function removeConversations(ids: string[]): Promise<void> {
@@ -50,14 +52,15 @@ export async function removeConversations(ids: string[]): Promise<void> {
   await removeParts(ids);
 }
 
-/** Finishes deletions, and undoes creations, that a kill cut short. It looks at keys alone. */
+/** Finishes deletions, and undoes creations, that a kill cut short. It reads no snapshot or message. */
 export async function sweepLeftovers(): Promise<void> {
   const owners = new Set((await Promise.all(partRecords.map((records) => records.ids()))).flat());
   for (const [parent, id] of (await listFolders()).map(splitKey)) {
     if (parent === TURNS_FOLDER) owners.add(id);
   }
-  // Asked in this order, a conversation that another tab is creating is either still locked or already listed.
-  for (const lock of await heldLocks()) owners.delete(lock.split('/')[1]);
   for (const id of await conversationRecords.ids()) owners.delete(id);
-  await removeParts([...owners]);
+  // Asked in this order, a conversation that another tab is creating is either still locked or already stored.
+  for (const lock of await heldLocks()) owners.delete(lock.split('/')[1]);
+  const { records, unreadable } = await conversationRecords.readMany([...owners]);
+  await removeParts([...owners].filter((id) => !records.has(id) && !unreadable.includes(id)));
 }

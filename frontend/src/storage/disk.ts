@@ -1,5 +1,5 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { watchOtherTabs } from './other-tabs';
+import { deviceStore } from './device-store';
+import { tellOtherTabs, watchOtherTabs } from './other-tabs';
 
 export const CACHE_FOLDER = 'cache';
 
@@ -24,8 +24,13 @@ function noteKey(key: string, exists: boolean): void {
 
 watchOtherTabs(noteKey);
 
+function noteChange(key: string, exists: boolean): void {
+  noteKey(key, exists);
+  tellOtherTabs(key, exists);
+}
+
 function listKeysOnce(): Promise<void> {
-  listed ??= AsyncStorage.getAllKeys().then(
+  listed ??= deviceStore.getAllKeys().then(
     (keys) => keys.forEach((key) => noteKey(key, true)),
     (error) => {
       listed = undefined;
@@ -55,10 +60,11 @@ export async function listFolders(): Promise<string[]> {
 export async function readTexts(keys: string[]): Promise<(string | null | Error)[]> {
   if (!keys.length) return [];
   try {
-    return (await AsyncStorage.multiGet(keys)).map(([, text]) => text);
-  } catch {
+    return (await deviceStore.multiGet(keys)).map(([, text]) => text);
+  } catch (cause) {
+    if (keys.length === 1) return [new Error(keys[0], { cause })];
     // One bad value fails a whole batch on Android.
-    return Promise.all(keys.map((key) => AsyncStorage.getItem(key).catch((cause) => new Error(key, { cause }))));
+    return (await Promise.all(keys.map((key) => readTexts([key])))).flat();
   }
 }
 
@@ -70,8 +76,8 @@ function inTurn(change: () => Promise<void>): Promise<void> {
 }
 
 async function removeNow(keys: string[]): Promise<void> {
-  if (keys.length) await AsyncStorage.multiRemove(keys);
-  keys.forEach((key) => noteKey(key, false));
+  if (keys.length) await deviceStore.multiRemove(keys);
+  keys.forEach((key) => noteChange(key, false));
 }
 
 export function removeKeys(keys: string[]): Promise<void> {
@@ -83,12 +89,12 @@ export function writeText(key: string, text: string, owner?: string): Promise<vo
   return inTurn(async () => {
     if (owner && !(await hasKey(owner))) return;
     try {
-      await AsyncStorage.setItem(key, text);
+      await deviceStore.setItem(key, text);
     } catch (error) {
       if (splitKey(key)[0] === CACHE_FOLDER) throw error;
       await removeNow((await listNames(CACHE_FOLDER)).map((name) => `${CACHE_FOLDER}/${name}`));
-      await AsyncStorage.setItem(key, text);
+      await deviceStore.setItem(key, text);
     }
-    noteKey(key, true);
+    noteChange(key, true);
   });
 }

@@ -2,6 +2,8 @@
 
 export const watchOtherTabs: (listener: (key: string, exists: boolean) => void) => void = () => {};
 
+export const tellOtherTabs: (key: string, exists: boolean) => void = () => {};
+
 /** Runs `work` while holding the named lock, or not at all where another tab holds it. */
 export async function whileHolding(_name: string, work: () => Promise<void>): Promise<void> {
   await work();

@@ -2,10 +2,13 @@ import type * as Contract from './other-tabs';
 
 // Browsers offer locks only on https and localhost. The browser frees a lock when its tab dies.
 const locks: LockManager | undefined = navigator.locks;
+const changes = new BroadcastChannel('stored-keys');
 
 export const watchOtherTabs: typeof Contract.watchOtherTabs = (listener) => {
-  window.addEventListener('storage', ({ key, newValue }) => key && listener(key, newValue !== null));
+  changes.addEventListener('message', ({ data }) => listener(data.key, data.exists));
 };
+
+export const tellOtherTabs: typeof Contract.tellOtherTabs = (key, exists) => changes.postMessage({ key, exists });
 
 export const whileHolding: typeof Contract.whileHolding = async (name, work) => {
   await (locks?.request(name, { ifAvailable: true }, (lock) => lock && work()) ?? work());

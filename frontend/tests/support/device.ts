@@ -41,7 +41,6 @@ function storageOn(disk, app) {
   }
   return {
     getAllKeys: async () => [...disk.keys()],
-    getItem: async (key) => read(key),
     multiGet: async (keys) => keys.map((key) => [key, read(key)]),
     setItem: change,
     async multiRemove(keys) {
