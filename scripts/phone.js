@@ -1,21 +1,15 @@
 // Runs the backend on the local network beside Expo's development server, whose QR code opens the app in Expo Go.
 import { spawn } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { createRequire } from 'node:module';
-import { EXPO_SETTINGS, ROOT } from './run.js';
+import { expo, ROOT } from './run.js';
 
 process.chdir(ROOT);
 if (existsSync('.env')) process.loadEnvFile();
-const start = (args, env, options) => spawn(process.execPath, args, { env: { ...process.env, ...env }, ...options });
 
-const expoCli = createRequire(`${ROOT}frontend/`).resolve('expo/bin/cli');
+const [node, expoArgs, expoOptions] = expo(['start', '--go'], { BACKEND_PORT: process.env.PORT || '8787' });
 const children = [
-  start(['backend/dist/cli.js', 'serve'], { HOST: '0.0.0.0' }, { stdio: ['ignore', 'inherit', 'inherit'] }),
-  start(
-    [expoCli, 'start', '--go'],
-    { ...EXPO_SETTINGS, BACKEND_PORT: process.env.PORT || '8787' },
-    { cwd: 'frontend', stdio: 'inherit' },
-  ),
+  spawn(node, ['backend/dist/cli.js', 'serve'], { env: { ...process.env, HOST: '0.0.0.0' }, stdio: ['ignore', 1, 2] }),
+  spawn(node, expoArgs, { ...expoOptions, stdio: 'inherit' }),
 ];
 
 const stopAll = () => children.forEach((child) => child.kill());
