@@ -20,6 +20,7 @@ export function ConversationRow({ conversation, match }: { conversation: Convers
   const replying = useReplying((all) => id in all);
   // A browser follows a swipe with a click on the same row.
   const swiping = useRef(false);
+  const forgetSwipe = () => void (swiping.current = false);
   const preview = match?.excerpt ?? firstLine;
   const continued = localDate(updatedAt) === localDate(createdAt) ? '' : ` · continued ${localMoment(updatedAt)}`;
 
@@ -32,7 +33,7 @@ export function ConversationRow({ conversation, match }: { conversation: Convers
   function open() {
     if (!swiping.current)
       router.push({ pathname: '/chat/[id]', params: { id, ...(match?.turnId && { match: match.turnId }) } });
-    swiping.current = false;
+    forgetSwipe();
   }
 
   return (
@@ -40,7 +41,8 @@ export function ConversationRow({ conversation, match }: { conversation: Convers
       <Row gap={0} style={[listRowStyle, styles.row]}>
         <Tappable
           testID="conversation"
-          onPointerDown={() => (swiping.current = false)}
+          onPointerDown={forgetSwipe}
+          onTouchStart={forgetSwipe}
           onPress={open}
           style={styles.body}
         >
