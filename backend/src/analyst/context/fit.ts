@@ -57,7 +57,7 @@ export function fitPrompt(briefing: Briefing, room: number, countAll: Count) {
     messages: toMessages(joined([chart, table.text]), [
       { question: prompt, answer: opening },
       ...talk.recent,
-      { question: joined([talk.notes, since, named.text, asked]), answer: '' },
+      { question: joined([talk.notes, since, named.text, talk.closest, asked]), answer: '' },
     ]),
     seen: {
       candlesShown: shown.size + candlesRecalled,

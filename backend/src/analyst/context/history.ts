@@ -8,6 +8,9 @@ import { turnCost, type Turn } from './turns.ts';
 /** Recall gains nothing from more room than this, and every token of it is read anew at each turn. */
 const AMPLE_ROOM = 3600;
 const LATEST_SHARE = 0.2;
+const CLOSEST_SHARE = 0.08;
+const EARLIER = '# Earlier in this conversation, oldest first (a later statement replaces an earlier one)';
+const CLOSEST = '# Closest to my question';
 
 /** The follow-ups so far, and which of them to show for a question. */
 export class History {
@@ -23,7 +26,7 @@ export class History {
   roomWanted(forRecall: number): number {
     const whole = this.costIfWithin(forRecall);
     if (whole !== undefined) return whole;
-    const notes = new Notes(AMPLE_ROOM, this.count);
+    const notes = new Notes(EARLIER, AMPLE_ROOM, this.count);
     notes.take(singly(this.analyse().statements));
     return this.costIfWithin(forRecall + notes.used) ?? forRecall + notes.used;
   }
@@ -31,22 +34,32 @@ export class History {
   /** The newest turns word for word, and notes of what the older ones hold for this question. */
   fit(question: string, room: number, today: Date) {
     const { turns, count } = this;
-    if (this.costIfWithin(room) !== undefined) return { recent: turns, notes: '', recalled: 0, omitted: 0 };
+    if (this.costIfWithin(room) !== undefined)
+      return { recent: turns, notes: '', closest: '', recalled: 0, omitted: 0 };
 
     const shared = Math.min(room, AMPLE_ROOM);
     const latest = this.latest(LATEST_SHARE * shared, room / 3);
-    const notes = new Notes(room - latest.used, count);
+    // A small model overlooks one line among fifty, so the best few are said again just before the question.
+    const closest = new Notes(CLOSEST, CLOSEST_SHARE * shared, count);
+    const notes = new Notes(EARLIER, room - latest.used - CLOSEST_SHARE * shared, count);
     const { passages, statements } = this.analyse();
     const isTrimmed = ({ turn }: Passage) => turn < turns.length - latest.whole;
     const trimmed = { turns, passages: passages.filter(isTrimmed), statements: statements.filter(isTrimmed) };
-    recallInto(notes, shared, question, trimmed, today);
+    closest.take(singly(recallInto(notes, shared, question, trimmed, today)));
 
-    const more = this.steadyCount(this.newest(room - notes.used).taken.length);
+    const more = this.steadyCount(this.newest(room - notes.used - closest.used).taken.length);
     const recent = more >= latest.turns.length && more > 0 ? turns.slice(-more) : latest.turns;
     const wholeFrom = turns.length - Math.max(more, latest.whole);
-    const written = notes.write(passages.filter(({ turn }) => turn < wholeFrom));
+    const older = passages.filter(({ turn }) => turn < wholeFrom);
+    const written = notes.write(older);
     const recalled = Math.min(written.turns, turns.length - recent.length);
-    return { recent, notes: written.text, recalled, omitted: turns.length - recent.length - recalled };
+    return {
+      recent,
+      notes: written.text,
+      closest: closest.write(older).text,
+      recalled,
+      omitted: turns.length - recent.length - recalled,
+    };
   }
 
   /** The newest turns that fit the room; failing that the last one, cut short if it is over `most`. */

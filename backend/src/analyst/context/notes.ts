@@ -1,7 +1,6 @@
 import type { Passage } from './passages.ts';
 import type { Count } from './room.ts';
 
-const HEADING = '# Earlier in this conversation, oldest first (a later statement replaces an earlier one)';
 /** Stops the search for one more passage that fits. */
 const MISSES_ALLOWED = 20;
 
@@ -11,6 +10,7 @@ export class Notes {
   used = 0;
 
   constructor(
+    private readonly heading: string,
     private readonly room: number,
     private readonly count: Count,
   ) {}
@@ -22,7 +22,7 @@ export class Notes {
     for (const group of groups) {
       const fresh = group.filter((passage) => !this.kept.has(passage));
       if (!fresh.length) continue;
-      const cost = this.count(`${this.kept.size ? '' : HEADING}\n${this.lines(fresh)}`);
+      const cost = this.count(`${this.kept.size ? '' : this.heading}\n${this.lines(fresh)}`);
       if (this.used + cost <= limit) {
         this.used += cost;
         for (const passage of fresh) this.kept.add(passage);
@@ -34,7 +34,7 @@ export class Notes {
   write(passages: readonly Passage[]): { text: string; turns: number } {
     const kept = passages.filter((passage) => this.kept.has(passage));
     return {
-      text: kept.length ? `${HEADING}\n${this.lines(kept)}` : '',
+      text: kept.length ? `${this.heading}\n${this.lines(kept)}` : '',
       turns: new Set(kept.map(({ turn }) => turn)).size,
     };
   }

@@ -1,5 +1,5 @@
 import type { Notes } from './notes.ts';
-import { byRarity, type Passage } from './passages.ts';
+import { byRarity, isUnusual, type Passage } from './passages.ts';
 import { findRelevant, looksBack } from './relevance.ts';
 import { isWeighty } from './statements.ts';
 import type { Turn } from './turns.ts';
@@ -26,8 +26,8 @@ interface Trimmed {
   statements: readonly Passage[];
 }
 
-/** Fills the notes with what the trimmed turns hold for this question, the surest things first. */
-export function recallInto(notes: Notes, room: number, question: string, trimmed: Trimmed, today: Date): void {
+/** Fills the notes with what the trimmed turns hold for this question, surest first. Returns the closest matches. */
+export function recallInto(notes: Notes, room: number, question: string, trimmed: Trimmed, today: Date) {
   const take = (groups: Passage[][], step: keyof typeof SHARE) => notes.take(groups, SHARE[step] * room);
   const gist = (turn: Passage[]) => byRarity(turn).slice(0, GIST_PASSAGES);
   const relevant = findRelevant(question, trimmed.turns, trimmed.passages, today);
@@ -51,4 +51,9 @@ export function recallInto(notes: Notes, room: number, question: string, trimmed
   if (isRetrospective) take(singly(singular), 'lookingBack');
   take(singly(stated), 'otherStatements');
   if (isRetrospective) take(singly(relevant.passages), 'lookingBack');
+  const bestTurn = (relevant.pointedAt[0] ?? relevant.unusualTurns[0] ?? []).filter(isUnusual);
+  return [
+    ...relevant.passages.filter((passage) => stated.has(passage) && isWeighty(passage)).slice(0, 2),
+    ...gist(bestTurn),
+  ];
 }
