@@ -9,15 +9,11 @@ import type { Settings } from '../settings.ts';
 const SHUTDOWN_GRACE_MS = 3000;
 
 function onStopRequest(stop: () => void): void {
-  process.once('SIGINT', stop).once('SIGTERM', stop);
-  if (!process.env.npm_lifecycle_event) return;
+  // Not `once`: node-llama-cpp's exit hook ends the process at once if it finds no other listener.
+  process.on('SIGINT', stop).on('SIGTERM', stop);
   // npm passes a signal only to the shell that it started, which may end without passing it on.
   const parent = process.ppid;
-  const watch = setInterval(() => {
-    if (process.ppid === parent) return;
-    clearInterval(watch);
-    stop();
-  }, 200);
+  if (process.env.npm_lifecycle_event) setInterval(() => process.ppid === parent || stop(), 200);
 }
 
 export async function runServer(settings: Settings, { offerModel }: { offerModel: boolean }): Promise<void> {
@@ -31,9 +27,10 @@ export async function runServer(settings: Settings, { offerModel }: { offerModel
       portAtFault ? `PORT: ${settings.PORT} is in use or not allowed` : 'HOST: is not an address of this machine',
     );
   });
+  let closing: Promise<unknown> | undefined;
   onStopRequest(() => {
     setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
-    void app.close().then(() => process.exit(0));
+    closing ??= app.close().then(() => process.exit(0));
   });
 
   const { port } = app.server.address() as AddressInfo;
