@@ -1,8 +1,8 @@
 /** The ways in which traders say the same thing. `_` stands for up to three other words. */
 const OWN_AFFAIRS = {
   entry: `entry, enter, bought, buy in, paid, pay, cost, basis, purchase, got in, get in, fill, average price, picked up, pick up, went long, opened, break even, breakeven, underwater, acquire, loaded up`,
-  stop: `stop, stoploss, bail, cut _ loss, cut it, get out, exit, pull the plug, walk away, line in the sand, give up, dump, protect, invalidation, uncle point, i'm out, safety net, throw in the towel`,
-  goal: `target, goal, objective, aim, take profit, take _ profit, cash out, cash in, sell at, hoping for, upside, exit, trim, unload, lock in, shooting for`,
+  stop: `stop, stoploss, sl, bail, cut _ loss, cut it, get out, exit, pull the plug, walk away, line in the sand, give up, dump, protect, invalidation, uncle point, i'm out, safety net, throw in the towel`,
+  goal: `target, tp, pt, goal, objective, aim, take profit, take _ profit, cash out, cash in, sell at, hoping for, upside, exit, trim, unload, lock in, shooting for`,
   size: `shares, size, position, stake, holding, own, how many, quantity, lot, units, exposure, contracts`,
   money: `budget, capital, cash, account, portfolio, afford, invest, money, funds, savings, allocate, spend, bankroll`,
   risk: `risk, lose, loss, downside, drawdown, tolerance, stomach, danger, worry, concern, bother, caveat, red flag, afraid, nervous, threat, cautious, conservative, aggressive, go wrong, warn`,
