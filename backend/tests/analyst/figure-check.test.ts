@@ -116,6 +116,21 @@ describe('a contradiction is corrected', () => {
     expect(checked('It closed at 150.25.', followUp('Close on March 3?'))).toBe(`It closed at ${close} (corrected).`);
   });
 
+  it('where it names a divergence or pattern that the reading lacks, but not in a lesson', () => {
+    const swing = { t: candles.t[0], price: 1, value: 1 };
+    const divergences = [{ indicator: 'rsi', bias: 'bullish', from: swing, to: swing }];
+    const briefing = { ...first, reading: { ...first.reading, divergences, patterns: [] } };
+    expect(checked('The main reason is the bearish divergence.', briefing)).toBe(
+      'The reading found no bearish divergence on this chart. (corrected)',
+    );
+    expect(checked('The chart shows a double top.', briefing)).toBe(
+      'The reading found no double top on this chart. (corrected)',
+    );
+    for (const sound of ['There is a bullish divergence.', 'There is a bearish divergence when momentum lags.']) {
+      expect(checked(sound, briefing)).toBe(sound);
+    }
+  });
+
   it('where it says that a target was hit which was not', () => {
     expect(checked('Yes, it hit the target.', followUp('Did it?'))).toBe(
       'The target of $200.70 was not reached. (corrected)',

@@ -17,6 +17,11 @@ const RSI_ZONE =
   /\brsi\b(?:(?: is| of| at| stands at| reads|:)? [\d.]+,?(?: which| so it| and)?)?(?: is|,|:| indicates| indicating)?(?: (?:now|currently|in|already|deeply))* (overbought|oversold)\b(?! (?:above|below|when|at|level|threshold|line|\d))/;
 const SIDE = /^ (?:(?:is|sits|remains|currently|now|still|well|just) )*(above|below) (?:the |its )?$/;
 
+const FINDING = new RegExp(
+  String.raw`\b(?:there(?: is|['’]s)|(?:chart|price|rsi|macd|it) (?:shows|has formed|formed)|reason is|i see) (?:also )?(?:an?|the) (?:clear |strong )?(?:(bullish|bearish) )?(?:rsi |macd )?(divergence|double top|double bottom|head and shoulders)\b`,
+);
+const TEACHES = /\b(?:when|whenever|if|means|typically|usually)\b/;
+
 const signal: Rule = (text, _, { briefing: { reading } }) => {
   const stated = SIGNAL.exec(text)?.[1];
   return stated && stated !== reading.signal && !/macd|rsi/.test(text) ? `The signal is ${reading.signal}.` : undefined;
@@ -36,6 +41,17 @@ const rsiZone: Rule = (text, dates, { briefing: { snapshot } }) => {
     rsi >= rsiOverbought ? 'overbought' : rsi <= rsiOversold ? 'oversold' : 'neither overbought nor oversold';
   const isLesson = /\b(?:an|any|high|low) rsi\b/.test(text);
   return zone === truth || isLesson ? undefined : `RSI is ${formatPrice(rsi, 1)}, which is ${truth}.`;
+};
+
+/** A divergence or reversal pattern that is said to be on the chart, and is not in the reading. */
+const finding: Rule = (text, _, { briefing: { reading } }) => {
+  const [, bias, name] = FINDING.exec(text) ?? [];
+  if (!name || TEACHES.test(text) || DENIES.test(text)) return undefined;
+  const found =
+    name === 'divergence'
+      ? reading.divergences.some((each) => each.bias === (bias ?? each.bias))
+      : reading.patterns.some((each) => each.name.toLowerCase().includes(name));
+  return found ? undefined : `The reading found no ${bias ? `${bias} ` : ''}${name} on this chart.`;
 };
 
 /** "The price is above the 50-day average", "MACD is below its signal line". */
@@ -81,7 +97,7 @@ function outcome(name: 'target' | 'invalidation'): Rule {
   };
 }
 
-const RULES = [signal, direction, rsiZone, side, outcome('target'), outcome('invalidation')];
+const RULES = [signal, direction, rsiZone, finding, side, outcome('target'), outcome('invalidation')];
 
 /** The true sentence, where this one says in words what the data contradicts. */
 export function correctWording(sentence: string, dates: NamedDate[], facts: Facts): string | undefined {
