@@ -93,5 +93,4 @@ export type WireMessage = z.infer<typeof wireMessageSchema>;
 export type AnalysisRequest = z.infer<typeof analysisRequestSchema>;
 export type Since = z.infer<typeof sinceSchema>;
 export type AnalystKind = z.infer<typeof analystKindSchema>;
-export type ReplyContext = z.infer<typeof replyContextSchema>;
 export type AnalysisEvent = z.infer<typeof analysisEventSchema>;

@@ -1,7 +1,7 @@
 import type { Snapshot } from '@chart-analyzer/core/contract';
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { Action } from '@/components/ui/Action';
-import { localMoment } from '@/components/ui/local-time';
+import { localDate } from '@/components/ui/local-time';
 import { Page } from '@/components/ui/Page';
 import { Composer } from './Composer';
 import { ContextBar } from './ContextBar';
@@ -24,7 +24,7 @@ export function ChatScreen() {
   return (
     <Page
       title={snapshot ? `${snapshot.ticker} · ${snapshot.interval}` : 'Conversation'}
-      subtitle={basis && `${basis.template.name} · ${localMoment(basis.snapshot.takenAt)}`}
+      subtitle={basis && `${basis.template.name} · ${localDate(basis.snapshot.takenAt)}`}
       headerRight={snapshot && <Action label="Chart" icon="chart" onPress={() => openChart(snapshot)} />}
     >
       {snapshot ? <ContextBar id={id} snapshot={snapshot} /> : <ThreadMissing thread={thread} />}

@@ -17,7 +17,7 @@ const SAVE_EVERY_MS = 400;
 const SILENCE_MS = 45_000;
 /** Keeps a turn far below the 2 MB that Android can read back. */
 const MAX_REPLY_LENGTH = 200_000;
-export const STOPPED = 'You stopped this reply.';
+const STOPPED = 'You stopped this reply.';
 
 const failed = (message: string, retryAt?: string): Partial<Reply> => ({
   status: 'failed',

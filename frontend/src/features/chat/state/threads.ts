@@ -48,7 +48,7 @@ export function showTurn(turn: Turn): void {
 
 export const isUnfinished = ({ reply }: Turn) => reply.status === 'sending' || reply.status === 'streaming';
 
-export function asInterrupted(turn: Turn): Turn {
+function asInterrupted(turn: Turn): Turn {
   return { ...turn, reply: { ...turn.reply, status: 'failed', failure: { message: INTERRUPTED } } };
 }
 
