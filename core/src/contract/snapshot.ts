@@ -22,6 +22,12 @@ const candleColumnsSchema = z.object({
   v: column(z.number().nonnegative()),
 });
 
+// Counted before any is checked, so that a flood of names is refused at once.
+const fewSeries = z.custom((series) => Object.keys(series ?? {}).length <= MAX_SERIES, {
+  error: `holds more than ${MAX_SERIES} series`,
+  abort: true,
+});
+
 export const snapshotSchema = z
   .object({
     ticker: tickerSchema,
@@ -32,7 +38,9 @@ export const snapshotSchema = z
     forming: z.boolean().default(false),
     candles: candleColumnsSchema,
     /** Series by name (see `describeSeries`), aligned with the candles, null where blank. */
-    indicators: z.record(z.string().regex(/^[a-z]\w{0,23}$/i), column(z.number().nullable())).default({}),
+    indicators: fewSeries
+      .pipe(z.record(z.string().regex(/^[a-z]\w{0,23}$/i), column(z.number().nullable())))
+      .default({}),
     config: indicatorConfigSchema.prefault({}),
   })
   .superRefine(({ candles, indicators }, context) => {
@@ -42,7 +50,6 @@ export const snapshotSchema = z
         if (values.length !== candles.t.length) refuse([part, name], 'must be as long as candles.t');
       }
     }
-    if (Object.keys(indicators).length > MAX_SERIES) refuse(['indicators'], `holds more than ${MAX_SERIES} series`);
     if (candles.t.some((t, i) => i > 0 && t <= candles.t[i - 1])) refuse(['candles', 't'], 'must run oldest first');
     if (candles.h.some((high, i) => high < candles.l[i])) refuse(['candles', 'h'], 'has a high below its low');
   });
