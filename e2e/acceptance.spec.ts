@@ -217,6 +217,7 @@ test.describe(() => {
   test('9. Offline', async ({ app, context }) => {
     await app.open('/chart/AAPL');
     const seen = await app.candlesInView();
+    await expect.poll(() => storedKeys(app.page)).toContain('cache/candles.AAPL.1D');
     // A fresh page holds no candles in memory, so what it shows must come from storage.
     await app.open('/history');
     await app.button('Go to Markets').tap();

@@ -103,6 +103,18 @@ test.describe(() => {
     await expect(app.text('Offline')).toHaveCount(0);
   });
 
+  test('screens that could not be fetched arrive once the network is back', async ({ app, page, context }) => {
+    await page.route('**/secondary-screens-*', (route) => route.abort());
+    await app.open();
+    await app.shown('symbol-AAPL').waitFor();
+    await context.setOffline(true);
+    await app.tab('History').tap();
+    await expect(app.text('This page could not be loaded')).toBeVisible();
+    await page.unrouteAll();
+    await context.setOffline(false);
+    await expect(app.text('No analyses yet')).toBeVisible();
+  });
+
   test('a used-up limit says when to retry', async ({ app, backend }) => {
     await backend.stop();
     await backend.start({ AI_HOURLY_TOTAL: '1' });

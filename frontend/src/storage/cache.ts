@@ -74,8 +74,8 @@ export function cacheChart(id: string, { bars, source, fetchedAt }: CachedChart)
   const candles = toColumns(bars.slice(-MAX_CACHED_CANDLES));
   // One at a time, or two charts saved together would each evict the other.
   lastChartWrite = lastChartWrite
-    .then(() => evictOldCharts(name))
     .then(() => chartRecords.write(name, { candles, forming: bars.at(-1)?.forming ?? false, source, fetchedAt }))
+    .then(() => evictOldCharts(name))
     .catch(ignore);
   return lastChartWrite;
 }

@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { Page, pageContent } from '@/components/ui/Page';
 import { FailurePanel, LoadingBlock } from '@/components/ui/Placeholders';
 import { useDirectories } from '@/features/markets/listing-store';
+import { useOnline } from '@/services/connection';
 import type * as Screens from './secondary-screens';
 
 // One chunk rather than one a route: the bundler loads whatever two chunks share with the first screen, and that
@@ -27,7 +28,8 @@ const stopWaiting = useDirectories.subscribe(({ NASDAQ }) => {
 function later(name: Exclude<keyof typeof Screens, 'GestureRoot'>) {
   return function LaterScreen() {
     const { screens, failed } = useChunk();
-    useEffect(fetchChunk, []);
+    const online = useOnline();
+    useEffect(fetchChunk, [online]);
     const Screen = screens?.[name];
     if (Screen) return <Screen />;
     return (
@@ -37,7 +39,7 @@ function later(name: Exclude<keyof typeof Screens, 'GestureRoot'>) {
             <FailurePanel
               title="This page could not be loaded"
               detail="The server could not be reached."
-              onRetry={() => location.reload()}
+              onRetry={fetchChunk}
             />
           ) : (
             <LoadingBlock label="Loading" height={320} />
