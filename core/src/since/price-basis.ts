@@ -1,3 +1,4 @@
+import { median, multiple } from '../candles/index.ts';
 import type { Bar, Snapshot } from '../contract/index.ts';
 import { roundPrice, roundTo } from '../format/index.ts';
 
@@ -17,7 +18,7 @@ interface PriceBasis {
 
 /** The "3 for 2" behind an old-over-new price ratio, if it is near a simple one. */
 export function splitTerms(ratio: number): [newShares: number, oldShares: number] | undefined {
-  const size = Math.max(ratio, 1 / ratio);
+  const size = multiple(ratio);
   for (let few = 1; few <= 5; few++) {
     const many = Math.round(size * few);
     if (Math.abs((size * few) / many - 1) < 0.04 / few) return ratio > 1 ? [many, few] : [few, many];
@@ -25,7 +26,7 @@ export function splitTerms(ratio: number): [newShares: number, oldShares: number
 }
 
 function splitFactorOf(ratio: number): number {
-  if (Math.max(ratio, 1 / ratio) < SMALLEST_SPLIT) return 1;
+  if (multiple(ratio) < SMALLEST_SPLIT) return 1;
   const terms = splitTerms(ratio);
   return terms ? terms[0] / terms[1] : roundTo(ratio, 3);
 }
@@ -41,11 +42,10 @@ export function findPriceBasis({ candles, forming }: Snapshot, bars: readonly Ba
       const field = bar.forming || (forming && i === candles.t.length - 1) ? 'o' : 'c';
       return roundPrice(bar[field]) === candles[field][i] ? 1 : candles[field][i] / bar[field];
     })
-    .slice(-CANDLES_COMPARED)
-    .sort((a, b) => a - b);
-  const median = ratios[Math.floor(ratios.length / 2)];
-  const agreeing = ratios.filter((ratio) => Math.abs(ratio / median - 1) <= AGREEMENT);
+    .slice(-CANDLES_COMPARED);
+  const typical = median(ratios);
+  const agreeing = ratios.filter((ratio) => Math.abs(ratio / typical - 1) <= AGREEMENT);
   if (agreeing.length * 2 <= ratios.length) return null;
-  const splitFactor = splitFactorOf(median);
-  return { splitFactor, scale: Math.abs(median / splitFactor - 1) < ROUNDING_NOISE ? splitFactor : median };
+  const splitFactor = splitFactorOf(typical);
+  return { splitFactor, scale: Math.abs(typical / splitFactor - 1) < ROUNDING_NOISE ? splitFactor : typical };
 }

@@ -1,7 +1,6 @@
-import { DAY_MS, foldTick, periodStart } from '@chart-analyzer/core/candles';
+import { DAY_MS, foldTick, multiple, periodStart } from '@chart-analyzer/core/candles';
 import type { Bar, Tick } from '@chart-analyzer/core/contract';
 import { isMarketOpen, sessionOn } from '../calendar.ts';
-import { multiple } from '../prices/basis.ts';
 import type { History } from '../store/store.ts';
 
 const OLDEST_JOINABLE_MS = 365 * DAY_MS;

@@ -1,16 +1,10 @@
+import { multiple } from '@chart-analyzer/core/candles';
 import type { Bar } from '@chart-analyzer/core/contract';
 
 // A price basis is the scale of a history. Splits change it, and so do sources that adjust for dividends.
 
-/** How far apart two prices are, as a multiple of at least 1. */
-export const multiple = (ratio: number) => Math.max(ratio, 1 / ratio);
-
 /** Smaller changes of basis come from dividends, which leave the number of shares alone. */
 export const SMALLEST_SPLIT = 1.15;
-
-export function median(values: number[]): number {
-  return values.toSorted((a, b) => a - b)[values.length >> 1];
-}
 
 /** The candle with its prices multiplied by `factor`. */
 export function rescale(bar: Bar, factor: number): Bar {

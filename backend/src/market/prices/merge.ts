@@ -1,8 +1,8 @@
-import { DAY_MS } from '@chart-analyzer/core/candles';
+import { DAY_MS, median, multiple } from '@chart-analyzer/core/candles';
 import type { Bar } from '@chart-analyzer/core/contract';
 import { formatPrice, isoDate } from '@chart-analyzer/core/format';
 import { Refusal } from '../../refusal.ts';
-import { median, multiple, rescale, SMALLEST_SPLIT } from './basis.ts';
+import { rescale, SMALLEST_SPLIT } from './basis.ts';
 
 /** One day in both histories. */
 type Pair = [leading: Bar, other: Bar];

@@ -1,8 +1,8 @@
-import { DAY_MS } from '@chart-analyzer/core/candles';
+import { DAY_MS, median, multiple } from '@chart-analyzer/core/candles';
 import type { Bar } from '@chart-analyzer/core/contract';
 import { isoDate, roundTo } from '@chart-analyzer/core/format';
 import { Refusal } from '../../refusal.ts';
-import { median, multiple, rescale, SMALLEST_SPLIT } from './basis.ts';
+import { rescale, SMALLEST_SPLIT } from './basis.ts';
 import type { PriceRow } from './rows.ts';
 
 const FEWEST_TO_JUDGE_SPACING = 6;
