@@ -15,7 +15,7 @@ import { TemplatePicker } from '@/features/templates/TemplatePicker';
 import { useOnline } from '@/services/connection';
 import { Alerts } from './Alerts';
 import { ChartBody, fullChartStyle, NoCandles } from './ChartBody';
-import { loadOlderCandles, refreshCandles } from './data/candle-store';
+import { loadOlderCandles, refreshWithDaily } from './data/candle-store';
 import { plotOfBars } from './data/plot-data';
 import { useCandles } from './data/use-candles';
 import { useLiveFeed } from './data/use-live-feed';
@@ -54,10 +54,6 @@ export function ChartScreen() {
     void rememberTemplate(template.id);
   }
 
-  function retry() {
-    for (const each of new Set([interval, '1D'] as const)) void refreshCandles(ticker, each);
-  }
-
   return (
     <Page wide title={ticker} subtitle={name} headerRight={<Quote daily={daily.bars ?? []} />}>
       <ChartBody>
@@ -74,7 +70,7 @@ export function ChartScreen() {
             <Alerts data={data} forming={bars?.at(-1)?.forming ?? false} />
           </>
         ) : (
-          <NoCandles ticker={ticker} chart={chart} onRetry={retry} />
+          <NoCandles ticker={ticker} chart={chart} onRetry={() => refreshWithDaily(ticker, interval)} />
         )}
       </ChartBody>
       <Row style={styles.toolbar}>

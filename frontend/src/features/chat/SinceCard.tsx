@@ -34,9 +34,23 @@ function whyUnknown({ bars, failure }: ChartCandles, ticker: string): string {
   return failure ? `No newer prices are saved on this device. ${failure}` : 'Loading the latest prices…';
 }
 
+interface Props {
+  basis: Basis;
+  reading: Reading;
+}
+
 /** What the price has done since the analysis, apart from the frozen chart. */
-export function SinceCard({ basis: { snapshot, template }, reading }: { basis: Basis; reading: Reading }) {
-  const { chart, since } = useSince(snapshot, reading);
+export function SinceCard(props: Props) {
+  return <SincePanel {...props} {...useSince(props.basis.snapshot, props.reading)} />;
+}
+
+/** The same card, for a screen that has already fetched today's candles. */
+export function SincePanel({
+  basis: { snapshot, template },
+  reading,
+  chart,
+  since,
+}: Props & ReturnType<typeof useSince>) {
   const online = useOnline();
   const starting = useRef(false);
   const { bars, current, fetchedAt, staleSince } = chart;

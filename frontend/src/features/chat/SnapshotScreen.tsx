@@ -9,7 +9,7 @@ import { loadOlderCandles, refreshCandles } from '@/features/chart/data/candle-s
 import { marksOf, plotOfBars, plotOfSnapshot } from '@/features/chart/data/plot-data';
 import { ChartPlot } from '@/features/chart/plot/ChartPlot';
 import type { Basis } from '@/storage/conversation-records';
-import { SinceCard } from './SinceCard';
+import { SincePanel } from './SinceCard';
 import { useThread } from './state/use-thread';
 import { ThreadMissing } from './ThreadMissing';
 import { useSince } from './use-since';
@@ -50,7 +50,7 @@ function Now({ basis, reading }: Props) {
         onNeedOlder={() => loadOlderCandles(ticker, interval)}
         style={fullChartStyle}
       />
-      {reading && <SinceCard basis={basis} reading={reading} />}
+      {reading && <SincePanel basis={basis} reading={reading} chart={chart} since={since} />}
     </>
   );
 }

@@ -71,6 +71,11 @@ export async function refreshCandles(ticker: string, interval: Interval): Promis
   }
 }
 
+/** An interval's candles, and the daily ones that the header and live trades build on. */
+export function refreshWithDaily(ticker: string, interval: Interval): void {
+  for (const each of new Set([interval, '1D'] as const)) void refreshCandles(ticker, each);
+}
+
 export async function loadOlderCandles(ticker: string, interval: Interval): Promise<void> {
   const id = chartId(ticker, interval);
   const { bars, hasOlder } = held(id);

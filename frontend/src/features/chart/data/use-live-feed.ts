@@ -1,15 +1,13 @@
 import type { Interval } from '@chart-analyzer/core/contract';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useOnline } from '@/services/connection';
-import { foldTrades, refreshCandles } from './candle-store';
+import { foldTrades, refreshWithDaily } from './candle-store';
 import { followTrades, type FeedState } from './live-feed';
 
 export function useLiveFeed(ticker: string, interval: Interval, wanted: boolean): FeedState {
   const online = useOnline();
   const [state, setState] = useState<FeedState>('connecting');
-  const onGap = useEffectEvent(() => {
-    for (const each of new Set([interval, '1D'] as const)) void refreshCandles(ticker, each);
-  });
+  const onGap = useEffectEvent(() => refreshWithDaily(ticker, interval));
 
   useEffect(() => {
     if (!wanted || !online) return;
